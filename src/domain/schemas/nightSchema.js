@@ -1,0 +1,56 @@
+import { z } from "zod";
+
+import { calculateNightDurationMin } from "../sleep/nightTimes";
+import { HOUR_MIN } from "../time/units";
+import {
+    createIntegerSchema,
+    createNullableSchema,
+    dateSchema,
+    dateTimeSchema,
+    idSchema,
+    timeZoneSchema
+} from "./fieldSchemas";
+
+export const MIN_DURATION_MIN = HOUR_MIN;
+export const MAX_DURATION_MIN = 20 * HOUR_MIN;
+export const MAX_QUALITY = 5;
+export const MAX_AWAKENINGS = 20;
+export const MAX_NOTE_LENGTH = 500;
+
+const hasValidDuration = (night) => {
+    const durationMin = calculateNightDurationMin(night);
+
+    return (
+        durationMin === null ||
+        (durationMin >= MIN_DURATION_MIN && durationMin <= MAX_DURATION_MIN)
+    );
+};
+
+/** The fields that a user or an imported file supplies. */
+export const nightFieldsSchema = z
+    .object({
+        date: dateSchema,
+        bedtime: createNullableSchema(dateTimeSchema),
+        wakeTime: createNullableSchema(dateTimeSchema),
+        quality: createNullableSchema(
+            createIntegerSchema(1, MAX_QUALITY, "Quality must be from 1 to 5.")
+        ),
+        awakenings: createNullableSchema(
+            createIntegerSchema(0, MAX_AWAKENINGS, "Times awake must be from 0 to 20.")
+        ),
+        note: createNullableSchema(
+            z
+                .string("A note must be text.")
+                .max(MAX_NOTE_LENGTH, "A note can have up to 500 characters.")
+        ),
+        timeZone: createNullableSchema(timeZoneSchema)
+    })
+    .refine(hasValidDuration, {
+        path: ["wakeTime"],
+        error: "Sleep must be between 1 and 20 hours."
+    });
+
+export const nightSchema = nightFieldsSchema.safeExtend({
+    id: idSchema,
+    updatedAt: dateTimeSchema
+});
