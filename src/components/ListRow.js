@@ -1,0 +1,82 @@
+import { StyleSheet, View } from "react-native";
+
+import { BUTTON_HEIGHT, SPACING } from "@/theme/metrics";
+
+import Icon from "./Icon";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+/**
+ * A row of a ListGroup. With onPress it is a button that ends in accessoryIcon, or in a
+ * lock when isLocked. `leading` replaces the icon; `control` is a separate control at the
+ * end of the row, such as a switch.
+ */
+const ListRow = ({
+    title,
+    subtitle,
+    value,
+    icon,
+    iconColor = "accent",
+    leading,
+    control,
+    onPress,
+    isLocked = false,
+    accessoryIcon = onPress && !control ? "chevron-forward" : null,
+    ...contentProps
+}) => {
+    const Content = onPress ? Touchable : View;
+    const trailingIcon = isLocked ? "lock-closed" : accessoryIcon;
+    const label = [title, subtitle, value, isLocked && "needs Plus"]
+        .filter(Boolean)
+        .join(", ");
+
+    return (
+        <View style={styles.row}>
+            <Content
+                accessible
+                aria-label={label}
+                onPress={onPress}
+                style={styles.content}
+                {...contentProps}
+            >
+                {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
+                <View style={styles.texts}>
+                    <View style={styles.titles}>
+                        <Text variant={subtitle ? "bodyStrong" : "body"}>{title}</Text>
+                        {subtitle && (
+                            <Text variant="caption" color="textSecondary">
+                                {subtitle}
+                            </Text>
+                        )}
+                    </View>
+                    {value && (
+                        <Text color="textSecondary" align="right" style={styles.value}>
+                            {value}
+                        </Text>
+                    )}
+                </View>
+                {trailingIcon && (
+                    <Icon name={trailingIcon} size={16} color="textSecondary" />
+                )}
+            </Content>
+            {control}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+    content: {
+        flex: 1,
+        flexDirection: "row",
+        alignItems: "center",
+        gap: SPACING.md,
+        minHeight: BUTTON_HEIGHT,
+        paddingVertical: SPACING.md
+    },
+    texts: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md },
+    titles: { flex: 1 },
+    value: { maxWidth: "60%" }
+});
+
+export default ListRow;

@@ -1,0 +1,22 @@
+import { Pressable, StyleSheet } from "react-native";
+
+/** A Pressable with the app's pressed and disabled appearance. */
+const Touchable = ({ role = "button", disabled, style, ...pressableProps }) => (
+    <Pressable
+        role={role}
+        disabled={disabled}
+        style={({ pressed }) => [
+            style,
+            pressed && styles.pressed,
+            disabled && styles.disabled
+        ]}
+        {...pressableProps}
+    />
+);
+
+const styles = StyleSheet.create({
+    pressed: { opacity: 0.6 },
+    disabled: { opacity: 0.4 }
+});
+
+export default Touchable;

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { toClockTime } from "@/domain/time/clockTime";
+import { getDayBounds, resolveLocalTime } from "@/domain/time/localTime";
+import { HOUR_MIN } from "@/domain/time/units";
+import { selectHour24 } from "@/state/reducers/settingsReducer";
+import { formatHour } from "@/utils/formatTime";
+
+import Text from "../Text";
+
+const HOURS = [6, 12, 18];
+const LABEL_WIDTH = 60;
+
+/** Labels the hours of date below the horizon of a SkyHero, allowing for a clock change. */
+const HourAxis = ({ date, timeZone, horizonY }) => {
+    const hour24 = useSelector(selectHour24);
+    const { start, end } = getDayBounds(date, timeZone);
+
+    return (
+        <View aria-hidden style={[styles.axis, { top: horizonY + 6 }]}>
+            {HOURS.map((hour) => {
+                const timestamp = resolveLocalTime(
+                    date,
+                    toClockTime(hour * HOUR_MIN),
+                    timeZone
+                );
+                const left = `${(100 * (timestamp - start)) / (end - start)}%`;
+
+                return (
+                    <Text key={hour} variant="axis" style={[styles.label, { left }]}>
+                        {formatHour(hour, hour24)}
+                    </Text>
+                );
+            })}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    axis: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
+    label: {
+        position: "absolute",
+        width: LABEL_WIDTH,
+        marginLeft: -LABEL_WIDTH / 2,
+        textAlign: "center",
+        opacity: 0.8
+    }
+});
+
+export default HourAxis;
