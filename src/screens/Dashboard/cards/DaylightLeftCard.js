@@ -1,0 +1,7 @@
+import DashboardCard from "@/components/DashboardCard";
+
+const DaylightLeftCard = () => (
+    <DashboardCard title="Daylight left" icon="hourglass" href="/plan?view=daylight" />
+);
+
+export default DaylightLeftCard;

@@ -1,0 +1,6 @@
+import Screen from "@/components/layout/Screen";
+import TabHeader from "@/components/layout/TabHeader";
+
+const NightEditorScreen = () => <Screen header={<TabHeader title="Night" />} />;
+
+export default NightEditorScreen;

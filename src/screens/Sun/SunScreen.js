@@ -1,0 +1,6 @@
+import Screen from "@/components/layout/Screen";
+import TabHeader from "@/components/layout/TabHeader";
+
+const SunScreen = () => <Screen header={<TabHeader title="Sun" />} />;
+
+export default SunScreen;

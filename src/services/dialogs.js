@@ -1,0 +1,27 @@
+import { Alert } from "react-native";
+
+export const dialogs = {
+    /** Resolves to true only when the user presses confirmLabel. */
+    requestConfirmation: ({
+        title,
+        message,
+        confirmLabel,
+        cancelLabel = "Cancel",
+        isDestructive = false
+    }) =>
+        new Promise((resolve) => {
+            Alert.alert(
+                title,
+                message,
+                [
+                    { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
+                    {
+                        text: confirmLabel,
+                        style: isDestructive ? "destructive" : "default",
+                        onPress: () => resolve(true)
+                    }
+                ],
+                { cancelable: true, onDismiss: () => resolve(false) }
+            );
+        })
+};
