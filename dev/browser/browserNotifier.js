@@ -1,0 +1,18 @@
+/** Grants permission and tracks ids, but shows nothing. */
+export const createBrowserNotifier = () => {
+    const scheduledIds = new Set();
+
+    return {
+        getPermissionStatus: async () => "granted",
+        requestPermission: async () => "granted",
+        schedule: async (eventKey, date) => {
+            const notificationId = `${eventKey}@${date.toISOString()}`;
+
+            scheduledIds.add(notificationId);
+            return notificationId;
+        },
+        cancel: async (notificationId) => scheduledIds.delete(notificationId),
+        getScheduledIds: async () => [...scheduledIds],
+        addResponseListener: () => ({ remove: () => {} })
+    };
+};
