@@ -1,0 +1,4 @@
+// A spreadsheet evaluates a cell that starts with one of these characters, unless an
+// apostrophe precedes it. Text that already has such apostrophes gets one more, which
+// makes the escape reversible.
+export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
