@@ -1,0 +1,42 @@
+import { sliceNightsByDate } from "../sleep/nightOrder";
+import { groupSleepDays } from "../sleep/sleepDays";
+import { calculateAverageDurationMin } from "../sleep/sleepStatistics";
+import { addDays } from "../time/calendarDate";
+import { resolveLocalTime } from "../time/localTime";
+import { HOUR_MIN, MINUTE_MS } from "../time/units";
+import { calculateTargetWake } from "./planSchedule";
+
+const AVERAGE_DAY_COUNT = 14;
+const ASSUMED_DURATION_MIN = 8 * HOUR_MIN;
+
+/** Returns the average duration of the 14 dates up to today, or null without one. */
+export const calculateRecentDurationMin = (nights, today) =>
+    calculateAverageDurationMin(
+        groupSleepDays(
+            sliceNightsByDate(nights, addDays(today, 1 - AVERAGE_DAY_COUNT), today)
+        )
+    );
+
+/**
+ * Returns { durationMin, isAssumed }: the larger of the recent average and the average when
+ * the plan began, so that short nights during a plan never move the bedtime later.
+ */
+export const calculatePlannedSleep = (plan, nights, today) => {
+    const durationsMin = [
+        plan.baselineDurationMin,
+        calculateRecentDurationMin(nights, today)
+    ].filter(Boolean);
+
+    return durationsMin.length === 0
+        ? { durationMin: ASSUMED_DURATION_MIN, isAssumed: true }
+        : { durationMin: Math.round(Math.max(...durationsMin)), isAssumed: false };
+};
+
+/**
+ * Returns the timestamp that is durationMin of elapsed time before the plan's target on
+ * wakeDate ("YYYY-MM-DD") in timeZone, the device's zone. durationMin comes from
+ * calculatePlannedSleep. The result can be on wakeDate or on the date before.
+ */
+export const calculateSuggestedBedtime = (plan, wakeDate, durationMin, timeZone) =>
+    resolveLocalTime(wakeDate, calculateTargetWake(plan, wakeDate), timeZone) -
+    durationMin * MINUTE_MS;
