@@ -1,8 +1,10 @@
 import { addDays } from "../time/calendarDate";
+import { getRecordedClockTime } from "../time/isoDateTime";
 import { getLocalIsoDateTime, resolveLocalTime } from "../time/localTime";
 import { MINUTE_MS } from "../time/units";
 
-const isBedtimeOnPreviousDate = (bedtime, wakeTime) =>
+/** Takes clock times; wakeTime can be null. */
+export const isBedtimeOnPreviousDate = (bedtime, wakeTime) =>
     wakeTime ? bedtime > wakeTime : bedtime >= "12:00";
 
 /**
@@ -24,3 +26,9 @@ export const resolveNightTimes = ({ date, bedtime, wakeTime }, timeZone) => {
 /** Returns the elapsed minutes, or null unless both ISO datetimes are set. */
 export const calculateNightDurationMin = ({ bedtime, wakeTime }) =>
     bedtime && wakeTime ? (Date.parse(wakeTime) - Date.parse(bedtime)) / MINUTE_MS : null;
+
+/** Returns the recorded { bedtime, wakeTime } of a stored night as clock times or null. */
+export const getNightClockTimes = ({ bedtime, wakeTime }) => ({
+    bedtime: bedtime ? getRecordedClockTime(bedtime) : null,
+    wakeTime: wakeTime ? getRecordedClockTime(wakeTime) : null
+});
