@@ -26,17 +26,43 @@ const cacheEntitlement =
     (dispatch, _, { database }) => {
         const entitlement = { ...storeAnswer, lastCheckedAt: new Date().toISOString() };
 
-        writeEntitlement(database, entitlement);
+        // The row is only a cache: a failed write must not withhold what was paid for.
         dispatch(entitlementChanged(entitlement));
+        writeEntitlement(database, entitlement);
     };
 
 export const refreshEntitlement =
     () =>
-    async (dispatch, _, { billing }) => {
+    async (dispatch, getState, { billing }) => {
+        const entitlementAtRequest = selectEntitlement(getState());
         // An unreachable store is expected offline; the cached entitlement then applies.
         const storeAnswer = await billing.getEntitlement().catch(() => null);
+        // A purchase or restore that finished meanwhile is newer than this answer.
+        const isStale = selectEntitlement(getState()) !== entitlementAtRequest;
 
-        if (storeAnswer) dispatch(cacheEntitlement(storeAnswer));
+        if (storeAnswer && !isStale) dispatch(cacheEntitlement(storeAnswer));
+    };
+
+/** Resolves to "purchased", "cancelled", or "pending" while a payment awaits approval. */
+export const purchaseProduct =
+    (productId) =>
+    async (dispatch, _, { billing }) => {
+        const storeAnswer = await billing.purchase(productId);
+
+        if (!storeAnswer) return "cancelled";
+        if (!storeAnswer.plus) return "pending";
+
+        dispatch(cacheEntitlement(storeAnswer));
+        return "purchased";
+    };
+
+/** Resolves to "restored" or "nothingToRestore". */
+export const restorePurchases =
+    () =>
+    async (dispatch, getState, { billing }) => {
+        dispatch(cacheEntitlement(await billing.restore()));
+
+        return selectIsPlus(getState()) ? "restored" : "nothingToRestore";
     };
 
 export default entitlementSlice.reducer;

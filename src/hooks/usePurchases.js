@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { useDispatch } from "react-redux";
+
+import { purchaseProduct, restorePurchases } from "@/state/reducers/entitlementReducer";
+
+/**
+ * Returns { status, isBusy, purchase, restore }. status is "idle", then "purchasing" or
+ * "restoring", then the thunk's result, "purchaseFailed" or "restoreFailed".
+ */
+export const usePurchases = () => {
+    const dispatch = useDispatch();
+    const [status, setStatus] = useState("idle");
+
+    const runRequest = async (thunk, busyStatus, failureStatus) => {
+        setStatus(busyStatus);
+        setStatus(await dispatch(thunk).catch(() => failureStatus));
+    };
+
+    return {
+        status,
+        isBusy: status === "purchasing" || status === "restoring",
+        purchase: (productId) =>
+            runRequest(purchaseProduct(productId), "purchasing", "purchaseFailed"),
+        restore: () => runRequest(restorePurchases(), "restoring", "restoreFailed")
+    };
+};
