@@ -89,11 +89,17 @@ export const listClockChanges = (timeZone, start, end) => {
 export const findNextClockChange = (timeZone, timestamp) =>
     listClockChanges(timeZone, timestamp, timestamp + CLOCK_CHANGE_HORIZON_MS)[0] ?? null;
 
+// Creating a formatter is slow, and a backup names the same zone in every night.
+const supportedTimeZones = new Set();
+
 export const isSupportedTimeZone = (timeZone) => {
+    if (supportedTimeZones.has(timeZone)) return true;
+
     try {
         Intl.DateTimeFormat("en-US", { timeZone });
-        return true;
     } catch {
         return false;
     }
+    supportedTimeZones.add(timeZone);
+    return true;
 };
