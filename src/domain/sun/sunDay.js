@@ -45,7 +45,7 @@ const calculateDayLengthMin = (sunUp, polar) => {
     return Math.min(DAY_MIN, (sunUp.end - sunUp.start) / MINUTE_MS);
 };
 
-const createSunDay = ({ noon, periods }) => {
+export const createSunDay = ({ noon, periods }) => {
     const cycle = periods[PHASE_INDEX.night];
     const astronomical = periods[PHASE_INDEX.astronomical];
     const nautical = periods[PHASE_INDEX.nautical];
