@@ -1,5 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
 
 import AppProviders from "@/AppProviders";
 import { writeEntitlement } from "@/database/queries";
@@ -10,10 +11,13 @@ import { DEFAULT_NOW } from "./createTestStore";
 import { createFakeServices } from "./fakeServices";
 import { createTestDatabase } from "./testDatabase";
 
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
 /**
  * Renders the real routes at `url` over real SQLite, on fake timers that start at `now`.
  * data is partial user data, `entitlement` a cached store answer, and `services` overrides
- * fakes. Returns { services, database, rejectWrites, getPathname }.
+ * fakes. windowMetrics overrides the size or fontScale of a 390-point phone.
+ * Returns { services, database, rejectWrites, getPathname }.
  */
 export const renderApp = async ({
     url = "/",
@@ -22,6 +26,7 @@ export const renderApp = async ({
     isPlus = false,
     entitlement = isPlus ? createLifetimeEntitlement() : null,
     deviceTimeZone,
+    windowMetrics,
     services: overrides
 } = {}) => {
     const { client, database, rejectWrites } = await createTestDatabase(data);
@@ -33,6 +38,7 @@ export const renderApp = async ({
     };
 
     if (entitlement) writeEntitlement(database, { lastCheckedAt: now, ...entitlement });
+    Dimensions.set({ window: { ...PHONE_WINDOW, ...windowMetrics } });
     jest.useFakeTimers({ now: new Date(now) });
 
     const { getPathname } = renderRouter("./app", {
