@@ -8,8 +8,8 @@ import Touchable from "./Touchable";
 
 /**
  * A row of a ListGroup. With onPress it is a button that ends in accessoryIcon, or in a
- * lock when isLocked. `leading` replaces the icon; `control` is a separate control at the
- * end of the row, such as a switch.
+ * lock when isLocked. `leading` replaces the icon and `trailing` follows the text, both
+ * inside the button; `control` is a separate control at the end of the row.
  */
 const ListRow = ({
     title,
@@ -18,6 +18,7 @@ const ListRow = ({
     icon,
     iconColor = "accent",
     leading,
+    trailing,
     control,
     onPress,
     isLocked = false,
@@ -55,6 +56,7 @@ const ListRow = ({
                         </Text>
                     )}
                 </View>
+                {trailing}
                 {trailingIcon && (
                     <Icon name={trailingIcon} size={16} color="textSecondary" />
                 )}

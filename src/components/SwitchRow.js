@@ -1,38 +1,16 @@
-import { StyleSheet, Switch, View } from "react-native";
-
-import { useTheme } from "@/hooks/useTheme";
-import { SKY_COLORS } from "@/theme/colors";
-
 import ListRow from "./ListRow";
+import SwitchIndicator from "./SwitchIndicator";
 
 /** A ListRow that toggles as a whole, so that its touch target is the full row. */
-const SwitchRow = ({ isOn, onChange, disabled, ...rowProps }) => {
-    const theme = useTheme();
-
-    return (
-        <ListRow
-            role="switch"
-            aria-checked={isOn}
-            disabled={disabled}
-            onPress={() => onChange(!isOn)}
-            control={
-                <View aria-hidden style={styles.control}>
-                    <Switch
-                        value={isOn}
-                        disabled={disabled}
-                        onValueChange={onChange}
-                        trackColor={{ false: theme.textSecondary, true: theme.accent }}
-                        thumbColor={SKY_COLORS.text}
-                    />
-                </View>
-            }
-            {...rowProps}
-        />
-    );
-};
-
-const styles = StyleSheet.create({
-    control: { justifyContent: "center" }
-});
+const SwitchRow = ({ isOn, onChange, ...rowProps }) => (
+    <ListRow
+        role="switch"
+        aria-checked={isOn}
+        onPress={() => onChange(!isOn)}
+        accessoryIcon={null}
+        trailing={<SwitchIndicator isOn={isOn} />}
+        {...rowProps}
+    />
+);
 
 export default SwitchRow;

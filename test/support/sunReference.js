@@ -1,6 +1,6 @@
 // Compares sun days with astronomy-engine, whose position is independent of the app's.
 import { Body, Equator, Horizon, Observer } from "astronomy-engine";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { LIGHT_PHASES } from "@/domain/sun/lightPhases";
 import { fromEpochDay, toEpochDay } from "@/domain/time/calendarDate";

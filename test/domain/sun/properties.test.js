@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { getLightPhase } from "@/domain/sun/lightPhases";
 import { findNextSunEvent } from "@/domain/sun/nextSunEvent";
