@@ -1,4 +1,5 @@
 import { formatDuration } from "./formatDuration";
+import { formatDecimal } from "./formatNumber";
 
 export const PHASE_LABELS = {
     day: "Day",
@@ -8,6 +9,28 @@ export const PHASE_LABELS = {
     nautical: "Nautical twilight",
     astronomical: "Astronomical twilight",
     night: "Night"
+};
+
+const COMPASS_POINTS = "N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW".split(" ");
+const MAX_SHADOW_RATIO = 100;
+
+/** Returns "279° W". */
+export const formatAzimuth = (azimuthDeg) => {
+    const pointIndex = Math.round((azimuthDeg / 360) * COMPASS_POINTS.length);
+    const point = COMPASS_POINTS[pointIndex % COMPASS_POINTS.length];
+
+    return `${Math.round(azimuthDeg) % 360}° ${point}`;
+};
+
+/** Returns "4.9° high" or "12.0° below". */
+export const formatAltitude = (altitudeDeg) =>
+    `${formatDecimal(Math.abs(altitudeDeg), 1)}° ${altitudeDeg < 0 ? "below" : "high"}`;
+
+/** Formats a calculateShadowRatio result: "1.4× height". */
+export const formatShadowRatio = (ratio) => {
+    if (ratio === null) return "Sun is down";
+    if (ratio > MAX_SHADOW_RATIO) return `>${MAX_SHADOW_RATIO}× height`;
+    return `${formatDecimal(ratio, ratio < 10 ? 1 : 0)}× height`;
 };
 
 /** Returns the text that replaces a null sunrise or sunset of sunDay. */

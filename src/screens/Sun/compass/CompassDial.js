@@ -1,0 +1,87 @@
+import Svg, { Circle, G, Line, Polyline, Text as SvgText } from "react-native-svg";
+
+import { useTheme } from "@/hooks/useTheme";
+import { PHASE_COLORS } from "@/theme/colors";
+import { FONTS, TYPOGRAPHY } from "@/theme/typography";
+
+import {
+    CENTER,
+    COMPASS_SIZE,
+    HORIZON_RADIUS,
+    createRadialLine,
+    projectBearing,
+    projectPosition
+} from "./compassGeometry";
+
+const CARDINAL_POINTS = ["N", "E", "S", "W"];
+const TICK_AZIMUTHS = Array.from({ length: 24 }, (_, index) => index * 15);
+const LABEL_RADIUS = HORIZON_RADIUS + 13;
+const LABEL_BASELINE_OFFSET = 4;
+
+/** Draws a calculateSunCourse result on a compass rose. */
+const CompassDial = ({ course }) => {
+    const theme = useTheme();
+    const points = course.positions.map(projectPosition).map(({ x, y }) => `${x},${y}`);
+    const eventAzimuths = [course.sunriseAzimuth, course.sunsetAzimuth].filter(
+        (azimuth) => azimuth !== null
+    );
+
+    return (
+        <Svg width={COMPASS_SIZE} height={COMPASS_SIZE}>
+            <Circle
+                cx={CENTER}
+                cy={CENTER}
+                r={HORIZON_RADIUS}
+                fill={theme.background}
+                stroke={theme.border}
+            />
+            {TICK_AZIMUTHS.map((azimuth) => (
+                <Line
+                    key={azimuth}
+                    {...createRadialLine(azimuth, HORIZON_RADIUS - 4, HORIZON_RADIUS)}
+                    stroke={theme.textSecondary}
+                    opacity={azimuth % 90 === 0 ? 1 : 0.35}
+                />
+            ))}
+            {CARDINAL_POINTS.map((point, index) => {
+                const { x, y } = projectBearing(index * 90, LABEL_RADIUS);
+
+                return (
+                    <SvgText
+                        key={point}
+                        x={x}
+                        y={y + LABEL_BASELINE_OFFSET}
+                        textAnchor="middle"
+                        fontFamily={FONTS.medium}
+                        fontSize={TYPOGRAPHY.axis.fontSize}
+                        fill={index === 0 ? theme.text : theme.textSecondary}
+                    >
+                        {point}
+                    </SvgText>
+                );
+            })}
+            {points.length > 0 && (
+                <Polyline
+                    points={points.join(" ")}
+                    fill="none"
+                    stroke={PHASE_COLORS.golden}
+                    strokeWidth={3}
+                    strokeLinecap="round"
+                    strokeLinejoin="round"
+                />
+            )}
+            {eventAzimuths.map((azimuth) => {
+                const ray = createRadialLine(azimuth, 0, HORIZON_RADIUS);
+
+                return (
+                    <G key={azimuth}>
+                        <Line {...ray} stroke={theme.accent} strokeDasharray="2 3" />
+                        <Circle cx={ray.x2} cy={ray.y2} r={3.5} fill={theme.accent} />
+                    </G>
+                );
+            })}
+        </Svg>
+    );
+};
+
+export default CompassDial;

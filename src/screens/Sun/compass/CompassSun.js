@@ -1,0 +1,57 @@
+import { StyleSheet } from "react-native";
+import Svg, { Circle, Line } from "react-native-svg";
+
+import { calculateShadowRatio } from "@/domain/sun/shadow";
+import { useTheme } from "@/hooks/useTheme";
+import { PHASE_COLORS } from "@/theme/colors";
+
+import { useSunMoment } from "../timeline/useSunMoment";
+import {
+    CENTER,
+    COMPASS_SIZE,
+    HORIZON_RADIUS,
+    createRadialLine,
+    projectPosition
+} from "./compassGeometry";
+
+// The height, in points, of the object whose shadow is drawn.
+const GNOMON_HEIGHT = 16;
+const MAX_SHADOW_LENGTH = HORIZON_RADIUS - 8;
+
+/** Draws the sun and its shadow over a CompassDial; below the horizon the sun is a ring. */
+const CompassSun = () => {
+    const theme = useTheme();
+    const moment = useSunMoment();
+    const shadowRatio = calculateShadowRatio(moment.altitude);
+    const isSunUp = shadowRatio !== null;
+    const { x, y } = projectPosition(moment);
+
+    return (
+        <Svg width={COMPASS_SIZE} height={COMPASS_SIZE} style={StyleSheet.absoluteFill}>
+            {isSunUp && (
+                <Line
+                    {...createRadialLine(
+                        moment.azimuth + 180,
+                        0,
+                        Math.min(shadowRatio * GNOMON_HEIGHT, MAX_SHADOW_LENGTH)
+                    )}
+                    stroke={theme.textSecondary}
+                    strokeWidth={5}
+                    strokeLinecap="round"
+                    opacity={0.45}
+                />
+            )}
+            <Circle cx={CENTER} cy={CENTER} r={3} fill={theme.text} />
+            <Circle
+                cx={x}
+                cy={y}
+                r={isSunUp ? 8 : 5}
+                fill={isSunUp ? PHASE_COLORS.golden : theme.surface}
+                stroke={isSunUp ? theme.surface : theme.textSecondary}
+                strokeWidth={2}
+            />
+        </Svg>
+    );
+};
+
+export default CompassSun;

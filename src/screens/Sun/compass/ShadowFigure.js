@@ -1,0 +1,23 @@
+import { useSelector } from "react-redux";
+
+import LabeledFigure from "@/components/LabeledFigure";
+import { calculateShadowRatio } from "@/domain/sun/shadow";
+import { selectHour24 } from "@/state/reducers/settingsReducer";
+import { formatShadowRatio } from "@/utils/formatSun";
+import { formatTime } from "@/utils/formatTime";
+
+import { useSunMoment } from "../timeline/useSunMoment";
+
+const ShadowFigure = ({ timeZone }) => {
+    const hour24 = useSelector(selectHour24);
+    const { timestamp, altitude } = useSunMoment();
+
+    return (
+        <LabeledFigure
+            label={`Shadow at ${formatTime(timestamp, timeZone, hour24)}`}
+            value={formatShadowRatio(calculateShadowRatio(altitude))}
+        />
+    );
+};
+
+export default ShadowFigure;

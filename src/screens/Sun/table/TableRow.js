@@ -1,0 +1,53 @@
+import { StyleSheet, View } from "react-native";
+
+import { useLayout } from "@/hooks/useLayout";
+import { SPACING } from "@/theme/metrics";
+
+const HEADER_WIDTH = 124;
+const CELLS_WIDTH = 198;
+
+/** Puts children beside `header`, or below it when the table is too narrow for both. */
+const TableRow = ({ header, footer, children }) => {
+    const { isLargeText } = useLayout();
+
+    return (
+        <View style={styles.row}>
+            <View style={styles.columns}>
+                <View style={[styles.header, isLargeText && styles.fullWidth]}>
+                    {header}
+                </View>
+                <View style={styles.cells}>{children}</View>
+            </View>
+            {footer}
+        </View>
+    );
+};
+
+// Fixed flex bases keep the columns of all rows aligned and make all rows wrap together.
+const styles = StyleSheet.create({
+    row: { gap: 2, paddingVertical: 10 },
+    columns: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "flex-start",
+        rowGap: 2
+    },
+    header: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: SPACING.sm,
+        flexGrow: 1,
+        flexBasis: HEADER_WIDTH,
+        minWidth: 0
+    },
+    fullWidth: { flexBasis: "100%" },
+    cells: {
+        flexDirection: "row",
+        gap: SPACING.xs,
+        flexGrow: 2,
+        flexBasis: CELLS_WIDTH,
+        minWidth: 0
+    }
+});
+
+export default TableRow;
