@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+
+import ColorDot from "@/components/ColorDot";
+import Text from "@/components/Text";
+import { PHASE_COLORS } from "@/theme/colors";
+import { SPACING } from "@/theme/metrics";
+import { PHASE_LABELS } from "@/utils/formatSun";
+
+const PhaseLegend = () => (
+    <View accessible style={styles.legend}>
+        {Object.entries(PHASE_LABELS).map(([phase, label]) => (
+            <View key={phase} style={styles.item}>
+                <ColorDot color={PHASE_COLORS[phase]} />
+                <Text variant="caption" color="textSecondary" style={styles.label}>
+                    {label}
+                </Text>
+            </View>
+        ))}
+        <Text variant="caption" color="textSecondary" style={styles.note}>
+            Civil twilight is “Golden, sun down” and blue hour together.
+        </Text>
+    </View>
+);
+
+const styles = StyleSheet.create({
+    legend: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.md, rowGap: 2 },
+    item: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+    label: { flexShrink: 1 },
+    note: { width: "100%", marginTop: SPACING.xs }
+});
+
+export default PhaseLegend;

@@ -1,0 +1,13 @@
+import { formatDate } from "./formatDate";
+import { formatDuration } from "./formatDuration";
+
+export const SOLSTICE_DAY_LABELS = { longest: "Longest day", shortest: "Shortest day" };
+
+/** Returns "6 h 12 min gained since 21 December" for a calculateSolsticeProgress result. */
+export const formatSolsticeChange = ({ previous, changeMin }, datePattern) => {
+    const dateText = formatDate(previous.date, datePattern);
+    const amountMin = Math.round(Math.abs(changeMin));
+
+    if (amountMin === 0) return `No change since ${dateText}`;
+    return `${formatDuration(amountMin)} ${changeMin > 0 ? "gained" : "lost"} since ${dateText}`;
+};
