@@ -24,8 +24,9 @@ export const getPlanEndDate = (plan) => getStepStartDate(plan, getLastStepIndex(
 
 /** Returns 0 before startDate. A paused plan stays on the step of its pausedDate. */
 export const getStepIndex = (plan, date) => {
-    const effectiveDate =
-        plan.pausedDate && plan.pausedDate < date ? plan.pausedDate : date;
+    const isAfterPause =
+        plan.state === "paused" && plan.pausedDate && plan.pausedDate < date;
+    const effectiveDate = isAfterPause ? plan.pausedDate : date;
     const dayIndex = Math.max(0, countDaysBetween(plan.startDate, effectiveDate));
 
     return Math.min(Math.floor(dayIndex / plan.daysPerStep), getLastStepIndex(plan));

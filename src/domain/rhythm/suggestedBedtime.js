@@ -1,7 +1,6 @@
-import { sliceNightsByDate } from "../sleep/nightOrder";
 import { groupSleepDays } from "../sleep/sleepDays";
+import { sliceRecentNights } from "../sleep/sleepPeriod";
 import { calculateAverageDurationMin } from "../sleep/sleepStatistics";
-import { addDays } from "../time/calendarDate";
 import { resolveLocalTime } from "../time/localTime";
 import { HOUR_MIN, MINUTE_MS } from "../time/units";
 import { calculateTargetWake } from "./planSchedule";
@@ -12,9 +11,7 @@ const ASSUMED_DURATION_MIN = 8 * HOUR_MIN;
 /** Returns the average duration of the 14 dates up to today, or null without one. */
 export const calculateRecentDurationMin = (nights, today) =>
     calculateAverageDurationMin(
-        groupSleepDays(
-            sliceNightsByDate(nights, addDays(today, 1 - AVERAGE_DAY_COUNT), today)
-        )
+        groupSleepDays(sliceRecentNights(nights, today, AVERAGE_DAY_COUNT))
     );
 
 /**

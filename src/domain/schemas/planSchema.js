@@ -11,9 +11,9 @@ import {
 export const STEP_RANGE_MIN = { min: 5, max: 30 };
 export const DAYS_PER_STEP_RANGE = { min: 1, max: 7 };
 
-export const planSchema = z
+/** The fields of the setup form. */
+export const planFieldsSchema = z
     .object({
-        id: idSchema,
         currentWake: clockTimeSchema,
         targetWake: clockTimeSchema,
         stepMin: createIntegerSchema(
@@ -26,13 +26,17 @@ export const planSchema = z
             DAYS_PER_STEP_RANGE.max,
             "A step must last from 1 to 7 days."
         ),
-        startDate: dateSchema,
-        state: z.enum(["active", "paused", "completed", "abandoned"]),
-        restarts: z.int().min(0),
-        pausedDate: createNullableSchema(dateSchema),
-        baselineDurationMin: createNullableSchema(z.number().positive())
+        startDate: dateSchema
     })
     .refine((plan) => plan.currentWake !== plan.targetWake, {
         path: ["targetWake"],
         error: "Choose a target that differs from your current wake time."
     });
+
+export const planSchema = planFieldsSchema.safeExtend({
+    id: idSchema,
+    state: z.enum(["active", "paused", "completed", "abandoned"]),
+    restarts: z.int().min(0),
+    pausedDate: createNullableSchema(dateSchema),
+    baselineDurationMin: createNullableSchema(z.number().positive())
+});

@@ -1,0 +1,100 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import ListGroup from "@/components/ListGroup";
+import ListRow from "@/components/ListRow";
+import PickerDialog from "@/components/PickerDialog";
+import Text from "@/components/Text";
+import { DAYS_PER_STEP_RANGE, STEP_RANGE_MIN } from "@/domain/schemas/planSchema";
+import { useLayout } from "@/hooks/useLayout";
+import { selectDeviceDate } from "@/state/reducers/clockReducer";
+import { selectRecentWakeTime } from "@/state/selectors/rhythmSelectors";
+import { SPACING } from "@/theme/metrics";
+import { formatDate } from "@/utils/formatDate";
+import { formatDuration } from "@/utils/formatDuration";
+
+import RangeRow from "./RangeRow";
+import WakeTimeField from "./WakeTimeField";
+
+const STEP_INCREMENT_MIN = 5;
+
+const PlanForm = ({ fields, errorMessage, onChange }) => {
+    const { isLargeText } = useLayout();
+    const today = useSelector(selectDeviceDate);
+    const recentWakeTime = useSelector(selectRecentWakeTime);
+    const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
+
+    return (
+        <>
+            <View style={[styles.times, !isLargeText && styles.row]}>
+                <WakeTimeField
+                    label="You wake at"
+                    icon="alarm"
+                    value={fields.currentWake}
+                    note={
+                        fields.currentWake === recentWakeTime
+                            ? "From your log"
+                            : "Tap to change"
+                    }
+                    onChange={(currentWake) => onChange({ currentWake })}
+                />
+                <WakeTimeField
+                    label="Target"
+                    icon="flag"
+                    value={fields.targetWake}
+                    note="Tap to change"
+                    onChange={(targetWake) => onChange({ targetWake })}
+                />
+            </View>
+            {errorMessage && (
+                <Text role="alert" variant="caption" color="danger" style={styles.error}>
+                    {errorMessage}
+                </Text>
+            )}
+            <ListGroup>
+                <RangeRow
+                    label="Step size"
+                    value={fields.stepMin}
+                    valueText={formatDuration(fields.stepMin)}
+                    range={STEP_RANGE_MIN}
+                    increment={STEP_INCREMENT_MIN}
+                    onChange={(stepMin) => onChange({ stepMin })}
+                />
+                <RangeRow
+                    label="Days per step"
+                    value={fields.daysPerStep}
+                    range={DAYS_PER_STEP_RANGE}
+                    onChange={(daysPerStep) => onChange({ daysPerStep })}
+                />
+                <ListRow
+                    title="Start date"
+                    value={
+                        fields.startDate === today
+                            ? "Today"
+                            : formatDate(fields.startDate, "EEE d MMMM")
+                    }
+                    onPress={() => setIsDatePickerOpen(true)}
+                />
+            </ListGroup>
+            {isDatePickerOpen && (
+                <PickerDialog
+                    mode="date"
+                    title="Start date"
+                    value={fields.startDate}
+                    minimumDate={today}
+                    onConfirm={(startDate) => onChange({ startDate })}
+                    onClose={() => setIsDatePickerOpen(false)}
+                />
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    times: { gap: SPACING.md },
+    row: { flexDirection: "row" },
+    error: { paddingHorizontal: SPACING.xs }
+});
+
+export default PlanForm;
