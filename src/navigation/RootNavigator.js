@@ -6,10 +6,17 @@ import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useTheme } from "@/hooks/useTheme";
 
 import BackgroundTasks from "./BackgroundTasks";
-import InsetOverride from "./InsetOverride";
+import ScreenInsets from "./ScreenInsets";
 import SideBar from "./SideBar";
 
+// Terms and Privacy open above Upgrade. There, iOS would show an ordinary route as a page
+// sheet, for which the window's safe area insets are wrong.
+const MODAL_ROUTES = ["night", "upgrade", "terms", "privacy"];
 const MODAL_OPTIONS = { presentation: "fullScreenModal" };
+
+const renderScreenLayout = ({ route, children }) => (
+    <ScreenInsets isModal={MODAL_ROUTES.includes(route.name)}>{children}</ScreenInsets>
+);
 
 const RootNavigator = () => {
     const theme = useTheme();
@@ -20,19 +27,19 @@ const RootNavigator = () => {
         <View style={[styles.root, { backgroundColor: theme.background }]}>
             {isWide && <SideBar />}
             <View style={styles.stack}>
-                <InsetOverride edge="left" isCovered={isWide}>
-                    <Stack
-                        screenOptions={{
-                            headerShown: false,
-                            animation: isReducedMotion ? "none" : "default",
-                            contentStyle: { backgroundColor: theme.background }
-                        }}
-                    >
-                        <Stack.Screen name="(tabs)" />
-                        <Stack.Screen name="night" options={MODAL_OPTIONS} />
-                        <Stack.Screen name="upgrade" options={MODAL_OPTIONS} />
-                    </Stack>
-                </InsetOverride>
+                <Stack
+                    screenLayout={renderScreenLayout}
+                    screenOptions={{
+                        headerShown: false,
+                        animation: isReducedMotion ? "none" : "default",
+                        contentStyle: { backgroundColor: theme.background }
+                    }}
+                >
+                    <Stack.Screen name="(tabs)" />
+                    {MODAL_ROUTES.map((name) => (
+                        <Stack.Screen key={name} name={name} options={MODAL_OPTIONS} />
+                    ))}
+                </Stack>
             </View>
             <BackgroundTasks />
         </View>

@@ -1,0 +1,6 @@
+import privacyMarkdown from "../../../assets/legal/privacy.md";
+import LegalPage from "./LegalPage";
+
+const PrivacyScreen = () => <LegalPage title="Privacy" markdown={privacyMarkdown} />;
+
+export default PrivacyScreen;
