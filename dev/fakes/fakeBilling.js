@@ -24,31 +24,48 @@ const createEntitlement = ({ id, kind }) => ({
 export const createLifetimeEntitlement = () => createEntitlement(PRODUCTS[2]);
 
 /**
- * outcome ("succeed", "cancel" or "fail") is the result of a purchase; "fail" also fails a
- * restore. With `storage`, purchases are remembered across launches under storageKey.
+ * outcome is the result of a purchase: "succeed", "cancel", "defer" (awaiting approval) or
+ * "fail", which also fails a restore. With isAvailable false, every call fails. delayMs
+ * slows a purchase or restore, and productsDelayMs the product list. With `storage`,
+ * purchases are remembered across launches under storageKey.
  */
 export const createFakeBilling = ({
     outcome = "succeed",
     entitlement = NO_ENTITLEMENT,
+    isAvailable = true,
     delayMs = 0,
+    productsDelayMs = 0,
     storage,
     storageKey
 } = {}) => {
     let currentEntitlement =
         JSON.parse(storage?.getItem(storageKey) ?? "null") ?? entitlement;
 
-    const contactStore = async () => {
-        await simulateLatency(delayMs);
+    const contactStore = async (latencyMs) => {
+        await simulateLatency(latencyMs);
+        if (!isAvailable) throw new Error("The fake store is configured as unavailable.");
+    };
+
+    const startTransaction = async () => {
+        await contactStore(delayMs);
         if (outcome === "fail") throw new Error("The fake store is configured to fail.");
     };
 
     return {
-        getProducts: async () => PRODUCTS,
-        getEntitlement: async () => currentEntitlement,
+        getProducts: async () => {
+            await contactStore(productsDelayMs);
+            return PRODUCTS;
+        },
+
+        getEntitlement: async () => {
+            await contactStore(0);
+            return currentEntitlement;
+        },
 
         purchase: async (productId) => {
-            await contactStore();
+            await startTransaction();
             if (outcome === "cancel") return null;
+            if (outcome === "defer") return NO_ENTITLEMENT;
 
             currentEntitlement = createEntitlement(
                 PRODUCTS.find(({ id }) => id === productId)
@@ -58,7 +75,7 @@ export const createFakeBilling = ({
         },
 
         restore: async () => {
-            await contactStore();
+            await startTransaction();
             return currentEntitlement;
         }
     };

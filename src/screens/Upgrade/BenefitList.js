@@ -39,7 +39,7 @@ const BenefitList = ({ feature }) => {
 };
 
 const styles = StyleSheet.create({
-    list: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+    list: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
     wideList: { gap: SPACING.lg, paddingTop: SPACING.sm },
     row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
     texts: { flex: 1 }

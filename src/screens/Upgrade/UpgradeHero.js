@@ -11,18 +11,19 @@ import { SKY_COLORS } from "@/theme/colors";
 import { RADIUS, SPACING } from "@/theme/metrics";
 
 const PHONE_SKY = { pathHeight: 36, pathDepth: 20, groundHeight: 28 + RADIUS.sheet };
-const TALL_SKY = { pathHeight: 88, pathDepth: 40, groundHeight: 48 + RADIUS.sheet };
+const TALL_SKY = { pathHeight: 64, pathDepth: 32, groundHeight: 40 + RADIUS.sheet };
 
 /** The sun sets on the offer and rises, in a taller sky, once Plus is unlocked. */
 const UpgradeHero = ({ tagline, isPlus }) => {
     const insets = useSafeAreaInsets();
     const contentStyle = useContentStyle(true);
     const goBack = useGoBack();
+    const scene = isPlus ? "sunrise" : "afterglow";
     const sky = useLayout().isWide || isPlus ? TALL_SKY : PHONE_SKY;
 
     return (
         <>
-            <DecorativeSky scene={isPlus ? "sunrise" : "afterglow"} {...sky} />
+            <DecorativeSky key={scene} scene={scene} {...sky} />
             <View style={[contentStyle, { paddingTop: insets.top + SPACING.sm }]}>
                 <View style={styles.titleRow}>
                     <Text

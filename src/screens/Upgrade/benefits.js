@@ -6,37 +6,37 @@ const BENEFITS = [
         feature: "dates",
         icon: "calendar",
         title: "Any date, any year, the month table",
-        description: "Plan a shoot or a trip around the light of any day."
+        description: "Plan around the light of any day."
     },
     {
         feature: "statistics",
         icon: "stats-chart",
         title: "30- and 90-day sleep stats",
-        description: "See how your nights change over a month or a season."
+        description: "See your nights over a month or a season."
     },
     {
         feature: "rhythm",
         icon: "trending-up",
         title: "The rhythm planner",
-        description: "Move your wake time in small steps, without losing sleep."
+        description: "Move your wake time in small, easy steps."
     },
     {
         feature: "library",
         icon: "book",
         title: "All articles",
-        description: "The whole library on light and sleep, to read offline."
+        description: "Read the whole library on light and sleep."
     },
     {
         feature: "themes",
         icon: "color-palette",
         title: "Four more themes",
-        description: "Dress Sunwake in Dawn, Dusk, Ocean or Forest."
+        description: "Choose Dawn, Dusk, Ocean or Forest."
     },
     {
         feature: "csvExport",
         icon: "grid",
         title: "CSV export",
-        description: "Take your nights to a spreadsheet or another app."
+        description: "Take your nights to any spreadsheet."
     }
 ];
 
