@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { parseCoordinate } from "../places/coordinates";
+import { resolveTimeZoneName } from "../time/timeZoneAliases";
 import { dateTimeSchema, idSchema, timeZoneSchema } from "./fieldSchemas";
 
 const createCoordinateSchema = (limit, message) =>
@@ -10,6 +12,20 @@ export const placeSchema = z.object({
     name: z.string("Enter a name.").trim().min(1, "Enter a name."),
     lat: createCoordinateSchema(90, "Enter a latitude between −90 and 90."),
     lng: createCoordinateSchema(180, "Enter a longitude between −180 and 180."),
-    timeZone: timeZoneSchema,
+    timeZone: z.preprocess(resolveTimeZoneName, timeZoneSchema),
     createdAt: dateTimeSchema
+});
+
+const createCoordinateTextSchema = (axis) =>
+    z.preprocess((text) => parseCoordinate(text, axis), placeSchema.shape[axis]);
+
+/** The part of the coordinate form that determines the sun times; lat and lng are text. */
+export const locationFormSchema = z.object({
+    lat: createCoordinateTextSchema("lat"),
+    lng: createCoordinateTextSchema("lng"),
+    timeZone: placeSchema.shape.timeZone
+});
+
+export const placeFormSchema = locationFormSchema.extend({
+    name: placeSchema.shape.name
 });

@@ -1,0 +1,44 @@
+// Unicode decomposition leaves these letters whole.
+const LETTER_REPLACEMENTS = {
+    æ: "ae",
+    ð: "d",
+    đ: "d",
+    ə: "a",
+    ħ: "h",
+    ı: "i",
+    ł: "l",
+    ø: "o",
+    œ: "oe",
+    ß: "ss",
+    þ: "th"
+};
+const REPLACED_LETTERS = new RegExp(
+    `[${Object.keys(LETTER_REPLACEMENTS).join("")}]`,
+    "g"
+);
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const INNER_PUNCTUATION = /['‘’ʻʼ`"“”]/g;
+const WORD_SEPARATORS = /[\s\-–—_/|.,()[\]]+/g;
+
+/** Enclosing each name of a city in this character lets a substring test match a whole name. */
+export const NAME_DELIMITER = "|";
+
+/** Returns text in lower case, without accents or punctuation: "São Paulo" is "sao paulo". */
+export const normalizeSearchText = (text) =>
+    text
+        .toLowerCase()
+        .normalize("NFD")
+        .replace(COMBINING_MARKS, "")
+        .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter])
+        .replace(INNER_PUNCTUATION, "")
+        .replace(WORD_SEPARATORS, " ")
+        .trim();
+
+/** Returns a test of whether every word of query begins a word of a normalized text. */
+export const createWordMatcher = (query) => {
+    const wordStarts = normalizeSearchText(query)
+        .split(" ")
+        .map((word) => ` ${word}`);
+
+    return (text) => wordStarts.every((wordStart) => ` ${text}`.includes(wordStart));
+};
