@@ -1,12 +1,13 @@
 import { createSelector, createSlice, nanoid } from "@reduxjs/toolkit";
 
 import { deletePlaceRow, writePlace, writeSettings } from "@/database/queries";
+import { isSamePlace } from "@/domain/places/placeIdentity";
 import { placeSchema } from "@/domain/schemas/placeSchema";
 import { getLocalDate } from "@/domain/time/localTime";
 
 import { userDataLoaded } from "../userDataLoaded";
 import { selectCurrentTime } from "./clockReducer";
-import { selectSettings, settingsChanged } from "./settingsReducer";
+import { selectSettings, settingsChanged, updateSettings } from "./settingsReducer";
 
 const placesSlice = createSlice({
     name: "places",
@@ -33,7 +34,9 @@ export const selectPlaceDate = createSelector(
     (place, timestamp) => place && getLocalDate(timestamp, place.timeZone)
 );
 
-/** Saves { name, lat, lng, timeZone } as a new place and selects it. */
+export const choosePlace = (id) => updateSettings({ selectedPlaceId: id });
+
+/** Saves { name, lat, lng, timeZone } unless it is saved already, and selects it. */
 export const addPlace =
     (fields) =>
     (dispatch, getState, { database }) => {
@@ -42,6 +45,14 @@ export const addPlace =
             id: nanoid(),
             createdAt: new Date().toISOString()
         });
+        const savedPlace = selectPlaces(getState()).find((candidate) =>
+            isSamePlace(candidate, place)
+        );
+        if (savedPlace) {
+            dispatch(choosePlace(savedPlace.id));
+            return;
+        }
+
         const selection = { selectedPlaceId: place.id };
 
         database.transaction((transaction) => {

@@ -1,0 +1,120 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDerivedValue } from "react-native-reanimated";
+import { useSelector } from "react-redux";
+
+import { calculateSunDay } from "@/domain/sun/sunDay";
+import { getLocalDate } from "@/domain/time/localTime";
+import { useSunPath } from "@/hooks/useSunPath";
+import { ThemeContext } from "@/hooks/useTheme";
+import { selectCurrentTime } from "@/state/reducers/clockReducer";
+import { selectHour24 } from "@/state/reducers/settingsReducer";
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
+import { ON_SKY_PALETTE } from "@/theme/palettes";
+import { formatLocation } from "@/utils/formatPlace";
+import { formatMissingSunEvent } from "@/utils/formatSun";
+import { formatDayOffset, formatTime } from "@/utils/formatTime";
+
+import Figure from "../Figure";
+import Icon from "../Icon";
+import Text from "../Text";
+import Touchable from "../Touchable";
+import Sky from "../sky/Sky";
+
+const PATH_HEIGHT = 34;
+const PATH_DEPTH = 12;
+const FOOTER_HEIGHT = TOUCH_TARGET_SIZE + SPACING.xs;
+const GROUND_HEIGHT = PATH_DEPTH + FOOTER_HEIGHT;
+
+const describeDaylight = (place, date, hour24) => {
+    const sunDay = calculateSunDay(place, date);
+    if (sunDay.sunrise === null && sunDay.sunset === null) {
+        return formatMissingSunEvent(sunDay);
+    }
+
+    const describeEvent = (eventName, timestamp) => {
+        if (timestamp === null) return `No ${eventName.toLowerCase()}`;
+
+        const time = formatTime(timestamp, place.timeZone, hour24);
+        const dayOffset = formatDayOffset(timestamp, date, place.timeZone);
+        return [eventName, time, dayOffset].filter(Boolean).join(" ");
+    };
+
+    return `${describeEvent("Sunrise", sunDay.sunrise)} · ${describeEvent("Sunset", sunDay.sunset)}`;
+};
+
+/**
+ * The sky of place at this minute, with its local time and today's sunrise and sunset. With
+ * onPress it is a radio button. `action` is a separate control in the bottom corner.
+ */
+const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action }) => {
+    const now = useSelector(selectCurrentTime);
+    const hour24 = useSelector(selectHour24);
+    const date = getLocalDate(now, place.timeZone);
+    const { start, end, altitudes } = useSunPath(place, date);
+    const dayFraction = (now - start) / (end - start);
+    const progress = useDerivedValue(() => dayFraction, [dayFraction]);
+    const daylight = useMemo(
+        () => describeDaylight(place, date, hour24),
+        [place, date, hour24]
+    );
+    const localTime = formatTime(now, place.timeZone, hour24);
+    const Content = onPress ? Touchable : View;
+
+    return (
+        <ThemeContext value={ON_SKY_PALETTE}>
+            <View style={styles.card}>
+                <Sky
+                    altitudes={altitudes}
+                    progress={progress}
+                    groundHeight={GROUND_HEIGHT}
+                    pathHeight={PATH_HEIGHT}
+                    pathDepth={PATH_DEPTH}
+                />
+                <Content
+                    accessible
+                    role={onPress ? "radio" : "img"}
+                    aria-checked={isSelected}
+                    aria-label={`${name}, local time ${localTime}, ${daylight}`}
+                    onPress={onPress}
+                    style={styles.content}
+                >
+                    <View style={styles.header}>
+                        <View style={styles.titleRow}>
+                            {isSelected && <Icon name="checkmark-circle" size={22} />}
+                            <Text variant="value" style={styles.name}>
+                                {name}
+                            </Text>
+                            <Figure>{localTime}</Figure>
+                        </View>
+                        <Text variant="caption">{formatLocation(place)}</Text>
+                    </View>
+                    <View style={[styles.footer, action && styles.footerWithAction]}>
+                        <Text variant="label" maxFontSizeMultiplier={1.3}>
+                            {daylight}
+                        </Text>
+                    </View>
+                </Content>
+                {action && <View style={styles.action}>{action}</View>}
+            </View>
+        </ThemeContext>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { flexGrow: 1, borderRadius: RADIUS.lg, overflow: "hidden" },
+    content: {
+        flexGrow: 1,
+        justifyContent: "space-between",
+        paddingTop: SPACING.md,
+        paddingHorizontal: SPACING.lg
+    },
+    header: { paddingBottom: SPACING.xl + PATH_HEIGHT + PATH_DEPTH },
+    titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+    name: { flex: 1, minWidth: 0 },
+    footer: { height: FOOTER_HEIGHT, justifyContent: "center" },
+    footerWithAction: { marginRight: TOUCH_TARGET_SIZE - SPACING.md },
+    action: { position: "absolute", right: SPACING.xs, bottom: 2 }
+});
+
+export default PlaceSkyCard;
