@@ -13,7 +13,13 @@ import {
 
 export const MIN_DURATION_MIN = HOUR_MIN;
 export const MAX_DURATION_MIN = 20 * HOUR_MIN;
+// A longer sleep is valid, but is often a mix-up of AM and PM.
+export const MAX_LIKELY_DURATION_MIN = 14 * HOUR_MIN;
 export const MAX_QUALITY = 5;
+export const QUALITY_VALUES = Array.from(
+    { length: MAX_QUALITY },
+    (_, index) => index + 1
+);
 export const MAX_AWAKENINGS = 20;
 export const MAX_NOTE_LENGTH = 500;
 

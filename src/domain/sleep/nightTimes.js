@@ -1,5 +1,5 @@
 import { addDays } from "../time/calendarDate";
-import { getRecordedClockTime } from "../time/isoDateTime";
+import { getRecordedClockTime, getRecordedOffsetMin } from "../time/isoDateTime";
 import { getLocalIsoDateTime, resolveLocalTime } from "../time/localTime";
 import { MINUTE_MS } from "../time/units";
 
@@ -7,18 +7,21 @@ import { MINUTE_MS } from "../time/units";
 export const isBedtimeOnPreviousDate = (bedtime, wakeTime) =>
     wakeTime ? bedtime > wakeTime : bedtime >= "12:00";
 
+/** Returns the date of going to bed for the clock times of the night that ends on date. */
+export const getBedtimeDate = ({ date, bedtime, wakeTime }) =>
+    isBedtimeOnPreviousDate(bedtime, wakeTime) ? addDays(date, -1) : date;
+
 /**
  * Converts the clock times of the night that ends on date to ISO datetimes in timeZone.
  * A missing clock time gives null.
  */
-export const resolveNightTimes = ({ date, bedtime, wakeTime }, timeZone) => {
+export const resolveNightTimes = (clockTimes, timeZone) => {
+    const { date, bedtime, wakeTime } = clockTimes;
     const resolveDateTime = (localDate, clockTime) =>
         getLocalIsoDateTime(resolveLocalTime(localDate, clockTime, timeZone), timeZone);
-    const bedDate =
-        bedtime && isBedtimeOnPreviousDate(bedtime, wakeTime) ? addDays(date, -1) : date;
 
     return {
-        bedtime: bedtime ? resolveDateTime(bedDate, bedtime) : null,
+        bedtime: bedtime ? resolveDateTime(getBedtimeDate(clockTimes), bedtime) : null,
         wakeTime: wakeTime ? resolveDateTime(date, wakeTime) : null
     };
 };
@@ -32,3 +35,7 @@ export const getNightClockTimes = ({ bedtime, wakeTime }) => ({
     bedtime: bedtime ? getRecordedClockTime(bedtime) : null,
     wakeTime: wakeTime ? getRecordedClockTime(wakeTime) : null
 });
+
+export const hasClockChange = ({ bedtime, wakeTime }) =>
+    Boolean(bedtime && wakeTime) &&
+    getRecordedOffsetMin(bedtime) !== getRecordedOffsetMin(wakeTime);

@@ -1,0 +1,119 @@
+import { useEffect, useRef } from "react";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import Button from "@/components/Button";
+import Columns from "@/components/layout/Columns";
+import Screen from "@/components/layout/Screen";
+import { useLayout } from "@/hooks/useLayout";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { selectDeviceDate } from "@/state/reducers/clockReducer";
+import { SPACING } from "@/theme/metrics";
+
+import AwakeningsCard from "./AwakeningsCard";
+import DurationCard from "./DurationCard";
+import EditorHeader from "./EditorHeader";
+import NoteField from "./NoteField";
+import OtherEntriesNotice from "./OtherEntriesNotice";
+import QualityCard from "./QualityCard";
+import TimeCard from "./TimeCard";
+import { TIME_FIELDS } from "./timeFields";
+import { useNightForm } from "./useNightForm";
+
+const NightForm = ({ storedNight, initialDraft }) => {
+    const { draft, night, error, updateDraft, setTimeToNow, submitSave, submitDelete } =
+        useNightForm(storedNight, initialDraft);
+    const today = useSelector(selectDeviceDate);
+    const { isLargeText, isWide } = useLayout();
+    const animated = !useReducedMotion();
+    const scrollRef = useRef(null);
+
+    // The note is the only text field, and is at the end.
+    useEffect(() => {
+        const subscription = Keyboard.addListener("keyboardDidShow", () =>
+            scrollRef.current.scrollToEnd({ animated })
+        );
+
+        return () => subscription.remove();
+    }, [animated]);
+
+    const revealError = () => {
+        Keyboard.dismiss();
+        scrollRef.current.scrollTo({ y: 0, animated });
+        AccessibilityInfo.announceForAccessibility(error);
+    };
+
+    const times = (
+        <>
+            <View style={[styles.times, !isLargeText && styles.row]}>
+                {Object.keys(TIME_FIELDS).map((field) => (
+                    <TimeCard
+                        key={field}
+                        field={field}
+                        isoDateTime={night[field]}
+                        onChange={(clockTime) => updateDraft({ [field]: clockTime })}
+                        onNow={draft.date >= today ? () => setTimeToNow(field) : null}
+                        style={!isLargeText && styles.fill}
+                    />
+                ))}
+            </View>
+            <DurationCard night={night} error={error} onChange={updateDraft} />
+            <OtherEntriesNotice date={draft.date} id={storedNight?.id} />
+        </>
+    );
+
+    const details = (
+        <>
+            <QualityCard
+                quality={draft.quality}
+                onChange={(quality) => updateDraft({ quality })}
+            />
+            <AwakeningsCard
+                awakenings={draft.awakenings}
+                onChange={(awakenings) => updateDraft({ awakenings })}
+            />
+            <NoteField note={draft.note} onChange={(note) => updateDraft({ note })} />
+            {storedNight && (
+                <Button
+                    label="Delete night"
+                    icon="trash-outline"
+                    variant="plain"
+                    tone="danger"
+                    onPress={submitDelete}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <Screen
+            hasColumns
+            scrollRef={scrollRef}
+            header={
+                <EditorHeader
+                    date={draft.date}
+                    onDateChange={(date) => updateDraft({ date })}
+                />
+            }
+            footer={
+                <Button
+                    label="Save night"
+                    tone="sleep"
+                    onPress={error ? revealError : submitSave}
+                    style={isWide && styles.wideSave}
+                />
+            }
+        >
+            <Columns left={times} right={details} />
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    times: { gap: SPACING.md },
+    row: { flexDirection: "row" },
+    fill: { flex: 1 },
+    wideSave: { alignSelf: "center", width: "50%" }
+});
+
+export default NightForm;
