@@ -20,6 +20,27 @@ export const calculateAverageDurationMin = (sleepDays) =>
 const calculateRegularityScore = (deviationMin) =>
     Math.round(100 - Math.min(100, (deviationMin * 100) / ZERO_REGULARITY_DEVIATION_MIN));
 
+/** Returns the average duration, bedtime and wake time; each is null without a value. */
+export const calculateSleepAverages = (sleepDays) => {
+    const bed = calculateRecordedTimeStatistics(sleepDays.map((day) => day.bedtime));
+    const wake = calculateRecordedTimeStatistics(sleepDays.map((day) => day.wakeTime));
+
+    return {
+        averageDurationMin: calculateAverageDurationMin(sleepDays),
+        averageBedtime: bed && toClockTime(bed.meanMinute),
+        averageWakeTime: wake && toClockTime(wake.meanMinute)
+    };
+};
+
+/** Returns the population deviation of the wake times, or null below 3 of them. */
+export const calculateWakeDeviationMin = (sleepDays) => {
+    const wakeTimes = sleepDays.map((day) => day.wakeTime).filter(Boolean);
+
+    return wakeTimes.length < MIN_STATISTICS_NIGHT_COUNT
+        ? null
+        : calculateRecordedTimeStatistics(wakeTimes).deviationMin;
+};
+
 /**
  * Returns null below 3 dates with a time. A field is null when no date supplies it, and
  * regularityScore is null below 3 wake times.
@@ -28,17 +49,11 @@ export const calculateSleepStatistics = (nights) => {
     const sleepDays = groupSleepDays(nights).filter((day) => day.bedtime || day.wakeTime);
     if (sleepDays.length < MIN_STATISTICS_NIGHT_COUNT) return null;
 
-    const wakeTimes = sleepDays.map((day) => day.wakeTime).filter(Boolean);
-    const wake = calculateRecordedTimeStatistics(wakeTimes);
-    const bed = calculateRecordedTimeStatistics(sleepDays.map((day) => day.bedtime));
+    const deviationMin = calculateWakeDeviationMin(sleepDays);
 
     return {
-        averageDurationMin: calculateAverageDurationMin(sleepDays),
-        averageBedtime: bed && toClockTime(bed.meanMinute),
-        averageWakeTime: wake && toClockTime(wake.meanMinute),
+        ...calculateSleepAverages(sleepDays),
         regularityScore:
-            wakeTimes.length >= MIN_STATISTICS_NIGHT_COUNT
-                ? calculateRegularityScore(wake.deviationMin)
-                : null
+            deviationMin === null ? null : calculateRegularityScore(deviationMin)
     };
 };

@@ -2,7 +2,6 @@ import { useSelector } from "react-redux";
 
 import Button from "@/components/Button";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
-import { formatDate } from "@/utils/formatDate";
 import { formatClockTime } from "@/utils/formatTime";
 
 import ButtonRow from "./ButtonRow";
@@ -15,7 +14,7 @@ const CompletedHero = ({ overview, onNewPlanPress }) => {
     const { plan, status, latestWake } = overview;
     const isReached = status === "reached";
     const message = latestWake
-        ? `You woke at ${formatClockTime(latestWake.wakeTime, hour24)} on ${formatDate(latestWake.date)}.`
+        ? `You last woke at ${formatClockTime(latestWake.wakeTime, hour24)}.`
         : "No wake time was logged during this plan.";
 
     return (

@@ -19,7 +19,7 @@ const LockedPlanner = ({ hasPlan }) => {
                     message={
                         hasPlan
                             ? "Your plan is kept, and returns with Sunwake Plus."
-                            : "Shift your wake time in small steps, with a bedtime that keeps your sleep as long as it is now."
+                            : "Shift your wake time in small steps, without cutting your sleep short."
                     }
                 />
             }

@@ -12,7 +12,7 @@ import { formatClockTime } from "@/utils/formatTime";
 import { calculatePlanChartGeometry } from "./planChartGeometry";
 
 const DATE_LABEL_WIDTH = 40;
-const MIN_DOT_RADIUS = 2;
+const MIN_DOT_RADIUS = 3;
 const MAX_DOT_RADIUS = 5;
 
 const PlanPlot = ({ plan, observedWakes, today, width, height }) => {

@@ -7,22 +7,20 @@ import {
 import { countDaysBetween } from "@/domain/time/calendarDate";
 import { toClockTime, toMinuteOfDay } from "@/domain/time/clockTime";
 
-const TICK_INTERVALS_MIN = [5, 10, 15, 30, 60, 120, 180, 360];
-const MAX_TICK_GAP_COUNT = 4;
+const TICK_INTERVALS_MIN = [1, 5, 10, 15, 30, 60, 120, 180, 360];
+const MAX_TICK_COUNT = 5;
 
-/** Returns round minutes that enclose [lowestMinute, highestMinute], in ascending order. */
+/** Returns up to 5 round minutes in [lowestMinute, highestMinute], a range of at most 24 h. */
 const listTickMinutes = (lowestMinute, highestMinute) => {
-    const countGaps = (intervalMin) =>
-        Math.ceil(highestMinute / intervalMin) - Math.floor(lowestMinute / intervalMin);
-    const tickIntervalMin =
-        TICK_INTERVALS_MIN.find(
-            (intervalMin) => countGaps(intervalMin) <= MAX_TICK_GAP_COUNT
-        ) ?? Math.max(...TICK_INTERVALS_MIN);
-    const firstTickIndex = Math.floor(lowestMinute / tickIntervalMin);
+    const intervalMin = TICK_INTERVALS_MIN.find(
+        (candidateMin) => (highestMinute - lowestMinute) / candidateMin < MAX_TICK_COUNT
+    );
+    const firstIndex = Math.ceil(lowestMinute / intervalMin);
+    const lastIndex = Math.floor(highestMinute / intervalMin);
 
     return Array.from(
-        { length: countGaps(tickIntervalMin) + 1 },
-        (_, index) => (firstTickIndex + index) * tickIntervalMin
+        { length: lastIndex - firstIndex + 1 },
+        (_, index) => (firstIndex + index) * intervalMin
     );
 };
 
@@ -37,15 +35,12 @@ export const calculatePlanChartGeometry = (plan, observedWakes, plot) => {
         calculatePlanShiftMin(plan),
         ...observedWakes.map((wake) => wake.shiftMin)
     ];
-    const tickMinutes = listTickMinutes(
-        startMinute + Math.min(...shiftsMin),
-        startMinute + Math.max(...shiftsMin)
-    );
-    const rangeMin = tickMinutes[tickMinutes.length - 1] - tickMinutes[0];
+    const lowestMinute = startMinute + Math.min(...shiftsMin);
+    const highestMinute = startMinute + Math.max(...shiftsMin);
+    const minuteHeight = (plot.bottom - plot.top) / (highestMinute - lowestMinute);
     const dayWidth = (plot.right - plot.left) / countPlanDays(plan);
 
-    const getY = (minute) =>
-        plot.bottom - ((minute - tickMinutes[0]) / rangeMin) * (plot.bottom - plot.top);
+    const getY = (minute) => plot.bottom - (minute - lowestMinute) * minuteHeight;
     const getDateX = (date) =>
         plot.left + (countDaysBetween(plan.startDate, date) + 0.5) * dayWidth;
     const stepCommands = Array.from(
@@ -61,7 +56,7 @@ export const calculatePlanChartGeometry = (plan, observedWakes, plot) => {
         dayWidth,
         getDateX,
         targetPath: `M${plot.left} ${getY(startMinute)}${stepCommands.join("")}`,
-        ticks: tickMinutes.map((minute) => ({
+        ticks: listTickMinutes(lowestMinute, highestMinute).map((minute) => ({
             y: getY(minute),
             clockTime: toClockTime(minute)
         })),

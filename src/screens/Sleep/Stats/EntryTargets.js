@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { getAxisFraction, listSleepSpans } from "@/domain/sleep/nightAxis";
+import { useTheme } from "@/hooks/useTheme";
+import { selectHour24 } from "@/state/reducers/settingsReducer";
+import { applyOpacity } from "@/theme/colors";
+import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
+import { formatDate } from "@/utils/formatDate";
+import { formatNightTimes } from "@/utils/formatNight";
+
+const describeEntry = (night, hour24) =>
+    night ? (formatNightTimes(night, hour24) ?? "no times") : "not logged";
+
+const getSpanStyle = (span, axis) => {
+    const startPercent = 100 * getAxisFraction(axis, span.startMin);
+    const endPercent = 100 * getAxisFraction(axis, span.endMin);
+    const margin = -TOUCH_TARGET_SIZE / 2;
+
+    return {
+        left: `${startPercent}%`,
+        right: `${100 - endPercent}%`,
+        marginHorizontal: margin
+    };
+};
+
+/**
+ * The touch targets over one row of a timeline. The row opens its main entry, or a new night
+ * on a date without one, and each further sleep opens from its own span.
+ */
+const EntryTargets = ({ row: { date, sleepDay }, axis }) => {
+    const theme = useTheme();
+    const hour24 = useSelector(selectHour24);
+    const dateText = formatDate(date, "EEEE d MMMM");
+    const pressedStyle = { backgroundColor: applyOpacity(theme.surface, 0.4) };
+
+    const renderTarget = (night, style) => (
+        <Pressable
+            key={night?.id}
+            role="button"
+            aria-label={`${dateText}, ${describeEntry(night, hour24)}`}
+            onPress={() =>
+                router.navigate({
+                    pathname: "/night",
+                    params: night ? { id: night.id } : { date }
+                })
+            }
+            style={({ pressed }) => [
+                StyleSheet.absoluteFill,
+                style,
+                pressed && pressedStyle
+            ]}
+        />
+    );
+
+    return (
+        <View style={StyleSheet.absoluteFill}>
+            {renderTarget(sleepDay?.mainEntry)}
+            {sleepDay?.entries.map((night) => {
+                const [span] = listSleepSpans([night]);
+
+                return (
+                    span &&
+                    night !== sleepDay.mainEntry &&
+                    renderTarget(night, getSpanStyle(span, axis))
+                );
+            })}
+        </View>
+    );
+};
+
+export default EntryTargets;

@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import { useSelector } from "react-redux";
+
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import Text from "@/components/Text";
+import { selectSelectedPlace } from "@/state/reducers/placesReducer";
+
+import TimelineBars from "./TimelineBars";
+import TimelineMap from "./TimelineMap";
+
+// Above this count, rows of a touch target's height no longer fit on one screen.
+const MAX_BAR_COUNT = 7;
+
+const describePlaces = (rows) => {
+    const names = new Set(rows.filter((row) => row.place).map((row) => row.place.name));
+    const sentences = [];
+
+    if (names.size > 0) sentences.push(`Light in ${[...names].join(" and ")}.`);
+    if (rows.some((row) => !row.place)) {
+        sentences.push("Plain rows are nights in a time zone without a saved place.");
+    }
+    return sentences.join(" ");
+};
+
+const TimelineCard = ({ timeline }) => {
+    const selectedPlace = useSelector(selectSelectedPlace);
+    const Timeline = timeline.rows.length > MAX_BAR_COUNT ? TimelineMap : TimelineBars;
+
+    return (
+        <Card title={selectedPlace ? "Your nights against the daylight" : "Your nights"}>
+            <Timeline timeline={timeline} />
+            {selectedPlace ? (
+                <Text variant="caption" color="textSecondary">
+                    {describePlaces(timeline.rows)}
+                </Text>
+            ) : (
+                <Button
+                    label="Add a place for daylight"
+                    icon="sunny-outline"
+                    variant="tinted"
+                    isCompact
+                    onPress={() => router.navigate("/places")}
+                />
+            )}
+        </Card>
+    );
+};
+
+export default TimelineCard;
