@@ -79,22 +79,27 @@ const describeBand = (band, sunDay, context) => {
     const { type, interval, morning, evening } = calculateLightBand(sunDay, band.name);
     const label = getFullTitle(band);
 
+    const describeHalves = (firstHalf, secondHalf) => [
+        { label: `${label}, morning`, ...describeInterval(firstHalf, context) },
+        { label: `${label}, evening`, ...describeInterval(secondHalf, context) }
+    ];
+
     if (type === "twice") {
         return {
-            cells: [
-                { label: `${label}, morning`, ...describeInterval(morning, context) },
-                { label: `${label}, evening`, ...describeInterval(evening, context) }
-            ],
+            cells: describeHalves(morning, evening),
             note: describeOpenEnds(band, morning, evening)
         };
     }
-    if (type === "throughNoon") {
-        return {
-            cells: [{ label, ...describeInterval(interval, context) }],
-            note: "Lasts through midday"
-        };
+    if (type !== "throughNoon") {
+        return { cells: [{ label, text: describeAbsence(band, type), isMissing: true }] };
     }
-    return { cells: [{ label, text: describeAbsence(band, type), isMissing: true }] };
+    if (interval.start === null || interval.end === null) {
+        return { cells: [{ label, ...describeInterval(interval, context) }] };
+    }
+    return {
+        cells: describeHalves({ ...interval, end: null }, { ...interval, start: null }),
+        note: "Lasts through midday"
+    };
 };
 
 /**

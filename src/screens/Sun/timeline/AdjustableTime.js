@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { clamp } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
 import { countMinutes } from "@/domain/sun/sunTimeline";
@@ -25,7 +26,7 @@ const AdjustableTime = ({ timeline, timeZone, style, children }) => {
                 : Math.ceil(minuteIndex / STEP_MIN) - 1;
 
         timeline.beginScrub();
-        timeline.progress.set(Math.max(0, (stepIndex * STEP_MIN) / minuteCount));
+        timeline.progress.set(clamp((stepIndex * STEP_MIN) / minuteCount, 0, 1));
     };
 
     return (

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
+import { clamp } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { listHorizonCrossings } from "@/domain/sun/sunTimeline";
@@ -22,7 +23,7 @@ export const useScrubGesture = (timeline, { testId, width, inset = 0 }) => {
 
         const getProgressAt = (x) => {
             "worklet";
-            return Math.min(1, Math.max(0, (x - inset) / (width - 2 * inset)));
+            return clamp((x - inset) / (width - 2 * inset), 0, 1);
         };
 
         const handleStart = ({ x }) => {
