@@ -1,0 +1,56 @@
+import { CsvRowError, quoteCell } from "./csvErrors";
+import { parseDateCell } from "./dateCells";
+
+const TIME_START_PATTERN = /\d\d?(:\d\d|\s?[ap]\.?m)/i;
+const DATE_TIME_SEPARATOR_PATTERN = /(T|,?\s+)$/;
+// Groups: hour, minute, second, "a" or "p", and the offset.
+const TIME_PATTERN =
+    /^(\d\d?)(?::([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
+
+/** Returns [dateText, timeText]; either can be empty. */
+export const splitDateTime = (text) => {
+    const timeIndex = text.search(TIME_START_PATTERN);
+    if (timeIndex === -1) return [text, ""];
+
+    return [
+        text.slice(0, timeIndex).replace(DATE_TIME_SEPARATOR_PATTERN, ""),
+        text.slice(timeIndex)
+    ];
+};
+
+const isValidHour = (hour, period) => (period ? hour >= 1 && hour <= 12 : hour <= 23);
+
+const toHour24 = (hour, period) => {
+    if (!period) return hour;
+    return (hour % 12) + (period.toLowerCase() === "p" ? 12 : 0);
+};
+
+/** Converts "+01", "+0100" and "+01:00" to "+01:00", and "Z" and "UTC" to "Z". */
+const normalizeOffset = (offset) => {
+    if (/^[a-z]/i.test(offset)) return "Z";
+    return `${offset.slice(0, 3)}:${offset.length > 3 ? offset.slice(-2) : "00"}`;
+};
+
+/**
+ * Parses a clock time or a datetime into { date, clockTime, second, offset, hasPeriod }.
+ * date and offset are null when text has none. Throws CsvRowError.
+ */
+export const parseTimeCell = (text, isMonthFirst) => {
+    const [dateText, timeText] = splitDateTime(text);
+    const [, hourText, minute = "00", second = "00", period, offset] =
+        TIME_PATTERN.exec(timeText) ?? [];
+    const hour = Number(hourText);
+
+    if (!isValidHour(hour, period) || (offset && !dateText)) {
+        throw new CsvRowError(
+            `${quoteCell(text)} is not a time. Write times like 23:30 or 11:30 PM.`
+        );
+    }
+    return {
+        date: dateText ? parseDateCell(dateText, isMonthFirst) : null,
+        clockTime: `${String(toHour24(hour, period)).padStart(2, "0")}:${minute}`,
+        second,
+        offset: offset ? normalizeOffset(offset) : null,
+        hasPeriod: Boolean(period)
+    };
+};
