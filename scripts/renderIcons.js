@@ -11,15 +11,17 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, "../assets/images");
 const CANVAS_SIZE = 1024;
 const HALF_SIZE = CANVAS_SIZE / 2;
 
-const HORIZON_Y = 24;
-const SUN_RADIUS = 272;
-const RIPPLE_HEIGHT = 54;
-const RIPPLE_GAP = 30;
+const HORIZON_Y = 104;
+const SUN_RADIUS = 224;
+const SUN_CENTER_HEIGHT = 140;
+const RIPPLE_HEIGHT = 42;
+const RIPPLE_GAP = 32;
 const RIPPLES = [
-    { centerX: 0, width: 500, color: "#FFC561" },
-    { centerX: 34, width: 356, color: "#F9906B" },
-    { centerX: -26, width: 228, color: "#C98BC9" },
-    { centerX: 8, width: 104, color: "#8F96F5" }
+    { rowIndex: 0, left: -292, right: 292, color: "#FFC561" },
+    { rowIndex: 1, left: -204, right: 76, color: "#F78C78" },
+    { rowIndex: 1, left: 108, right: 204, color: "#F78C78" },
+    { rowIndex: 2, left: -116, right: -74, color: "#A398F7" },
+    { rowIndex: 2, left: -42, right: 116, color: "#A398F7" }
 ];
 
 // A launcher shows the central 72 of an adaptive layer's 108 dp.
@@ -39,9 +41,9 @@ const GRADIENTS = `
         <stop offset="1" stop-color="#0E1640" />
     </linearGradient>
     <radialGradient id="glow" gradientUnits="userSpaceOnUse"
-        cx="0" cy="${HORIZON_Y}" r="${HALF_SIZE}">
-        <stop offset="0.45" stop-color="#FFA95C" stop-opacity="0.75" />
-        <stop offset="0.7" stop-color="#FF8F6B" stop-opacity="0.2" />
+        cx="0" cy="${HORIZON_Y - SUN_CENTER_HEIGHT}" r="${HALF_SIZE}">
+        <stop offset="0.36" stop-color="#FFA95C" stop-opacity="0.75" />
+        <stop offset="0.62" stop-color="#FF8F6B" stop-opacity="0.2" />
         <stop offset="1" stop-color="#FF8F6B" stop-opacity="0" />
     </radialGradient>
     <linearGradient id="sun" x1="0" y1="0" x2="0" y2="1">
@@ -59,16 +61,21 @@ const drawBackground = () =>
     drawBand(HORIZON_Y - CANVAS_SIZE + 1, "url(#glow)") +
     drawBand(HORIZON_Y, "url(#water)");
 
-const drawRipple = ({ centerX, width, color }, index) => {
-    const y = HORIZON_Y + RIPPLE_GAP + index * (RIPPLE_HEIGHT + RIPPLE_GAP);
+const drawRipple = ({ rowIndex, left, right, color }) => {
+    const y = HORIZON_Y + RIPPLE_GAP + rowIndex * (RIPPLE_HEIGHT + RIPPLE_GAP);
 
-    return `<rect x="${centerX - width / 2}" y="${y}" width="${width}" height="${RIPPLE_HEIGHT}"
+    return `<rect x="${left}" y="${y}" width="${right - left}" height="${RIPPLE_HEIGHT}"
         rx="${RIPPLE_HEIGHT / 2}" fill="${color}" />`;
 };
 
-const drawMark = () =>
-    `<path d="M${-SUN_RADIUS} ${HORIZON_Y} a${SUN_RADIUS} ${SUN_RADIUS} 0 0 1 ${2 * SUN_RADIUS} 0 z"
-        fill="url(#sun)" />` + RIPPLES.map(drawRipple).join("");
+const drawSun = () => {
+    const halfChord = Math.sqrt(SUN_RADIUS ** 2 - SUN_CENTER_HEIGHT ** 2);
+    const arc = `A${SUN_RADIUS} ${SUN_RADIUS} 0 1 1 ${halfChord} ${HORIZON_Y}`;
+
+    return `<path d="M${-halfChord} ${HORIZON_Y} ${arc} Z" fill="url(#sun)" />`;
+};
+
+const drawMark = () => drawSun() + RIPPLES.map(drawRipple).join("");
 
 const drawWhiteMark = () => drawMark().replace(/fill="[^"]+"/g, 'fill="#FFFFFF"');
 
@@ -83,8 +90,8 @@ const IMAGES = [
     },
     { name: "adaptive-foreground", content: drawMark(), scale: ADAPTIVE_SCALE },
     { name: "adaptive-monochrome", content: drawWhiteMark(), scale: ADAPTIVE_SCALE },
-    { name: "splash", content: drawMark(), scale: 1.1 },
-    { name: "notification", content: drawWhiteMark(), scale: 1.35, size: 96 }
+    { name: "splash", content: drawMark() },
+    { name: "notification", content: drawWhiteMark(), scale: 1.5, size: 96 }
 ];
 
 const renderImage = async (page, image) => {
