@@ -41,11 +41,9 @@ const buildSearchNames = (city) => {
     const otherNames = [...city.formerNames, ...selectAlternateNames(city)]
         .map(normalizeSearchText)
         .filter((otherName) => otherName !== "");
-    const saintSpellings = [
-        name.replace(/\bsaint\b/, "st"),
-        name.replace(/\bst\b/, "saint")
-    ];
-    const names = new Set([name, ...saintSpellings, ...otherNames]);
+    // An incomplete query such as "sain" is not abbreviated, so it needs the long spelling.
+    const unabbreviatedName = name.replace(/\bst /, "saint ");
+    const names = new Set([name, unabbreviatedName, ...otherNames]);
 
     return ["", ...names, ""].join(NAME_DELIMITER);
 };

@@ -19,11 +19,15 @@ const REPLACED_LETTERS = new RegExp(
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const INNER_PUNCTUATION = /['‘’ʻʼ`"“”]/g;
 const WORD_SEPARATORS = /[\s\-–—_/|.,()[\]]+/g;
+const SAINT_PREFIX = /\bsaint /g;
 
 /** Enclosing each name of a city in this character lets a substring test match a whole name. */
 export const NAME_DELIMITER = "|";
 
-/** Returns text in lower case, without accents or punctuation: "São Paulo" is "sao paulo". */
+/**
+ * Returns text in lower case, without accents or punctuation: "São Paulo" is "sao paulo", and
+ * both "Saint-Louis" and "St. Louis" are "st louis".
+ */
 export const normalizeSearchText = (text) =>
     text
         .toLowerCase()
@@ -32,7 +36,8 @@ export const normalizeSearchText = (text) =>
         .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter])
         .replace(INNER_PUNCTUATION, "")
         .replace(WORD_SEPARATORS, " ")
-        .trim();
+        .trim()
+        .replace(SAINT_PREFIX, "st ");
 
 /** Returns a test of whether every word of query begins a word of a normalized text. */
 export const createWordMatcher = (query) => {

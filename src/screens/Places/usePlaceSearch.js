@@ -50,7 +50,10 @@ export const usePlaceSearch = () => {
                 DEBOUNCE_MS
             ),
             setTimeout(() => setOutcome(SLOW_OUTCOME), SLOW_SEARCH_MS),
-            setTimeout(() => finishSearch(UNAVAILABLE_OUTCOME), SEARCH_TIMEOUT_MS)
+            setTimeout(
+                () => finishSearch(UNAVAILABLE_OUTCOME),
+                DEBOUNCE_MS + SEARCH_TIMEOUT_MS
+            )
         ];
         const cancelSearch = () => {
             isCurrent = false;
