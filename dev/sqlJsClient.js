@@ -1,33 +1,36 @@
 /**
  * Adapts a sql.js database to the part of expo-sqlite's client that drizzle calls.
- * onWrite is called after every statement that is not a SELECT.
+ * onWrite is called after every statement that is not a SELECT. drizzle never finalizes a
+ * statement; sql.js frees them all on export() and close().
  */
-export const createSqlJsClient = (sqlJsDatabase, onWrite) => {
-    const executeStatement = (sql, parameters, readRow) => {
+export const createSqlJsClient = (sqlJsDatabase, onWrite) => ({
+    prepareSync: (sql) => {
         const statement = sqlJsDatabase.prepare(sql);
-        const rows = [];
+        const isWrite = !/^\s*select/i.test(sql);
 
-        try {
-            statement.bind(parameters);
-            while (statement.step()) rows.push(readRow(statement));
-        } finally {
-            statement.free();
-        }
-        if (!/^\s*select/i.test(sql)) onWrite?.();
+        const executeStatement = (parameters, readRow) => {
+            const rows = [];
+
+            try {
+                statement.bind(parameters);
+                while (statement.step()) rows.push(readRow());
+            } finally {
+                statement.reset();
+            }
+            if (isWrite) onWrite?.();
+
+            return {
+                changes: sqlJsDatabase.getRowsModified(),
+                getAllSync: () => rows,
+                getFirstSync: () => rows[0] ?? null
+            };
+        };
 
         return {
-            changes: sqlJsDatabase.getRowsModified(),
-            getAllSync: () => rows,
-            getFirstSync: () => rows[0] ?? null
-        };
-    };
-
-    return {
-        prepareSync: (sql) => ({
             executeSync: (parameters) =>
-                executeStatement(sql, parameters, (statement) => statement.getAsObject()),
+                executeStatement(parameters, () => statement.getAsObject()),
             executeForRawResultSync: (parameters) =>
-                executeStatement(sql, parameters, (statement) => statement.get())
-        })
-    };
-};
+                executeStatement(parameters, () => statement.get())
+        };
+    }
+});

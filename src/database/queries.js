@@ -1,13 +1,10 @@
 // Every query is synchronous. A transaction callback must be too: the Expo driver commits
 // before the promise of an async callback settles.
-import { eq, sql } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 
 import { entitlement, nights, places, plans, reminders, settings } from "./schema";
 
 const SINGLETON_ID = 1;
-
-// 500 rows of 10 columns stay below SQLite's limit of 32,766 variables.
-const INSERT_BATCH_SIZE = 500;
 
 const upsertRow = (database, table, keyColumn, row) =>
     database
@@ -16,13 +13,17 @@ const upsertRow = (database, table, keyColumn, row) =>
         .onConflictDoUpdate({ target: keyColumn, set: row })
         .run();
 
+// Building SQL costs drizzle more than running it costs SQLite, so one prepared statement
+// serves every row. A missing key is stored as null.
 const insertRows = (database, table, rows) => {
-    for (let index = 0; index < rows.length; index += INSERT_BATCH_SIZE) {
-        database
-            .insert(table)
-            .values(rows.slice(index, index + INSERT_BATCH_SIZE))
-            .run();
-    }
+    const keys = Object.keys(getTableColumns(table));
+    const placeholders = Object.fromEntries(
+        keys.map((key) => [key, sql.placeholder(key)])
+    );
+    const emptyRow = Object.fromEntries(keys.map((key) => [key, null]));
+    const statement = database.insert(table).values(placeholders).prepare();
+
+    for (const row of rows) statement.run({ ...emptyRow, ...row });
 };
 
 const replaceRows = (database, table, rows) => {
