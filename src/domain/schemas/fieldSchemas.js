@@ -3,6 +3,23 @@ import { z } from "zod";
 
 import { isSupportedTimeZone } from "../time/timeZone";
 
+// A pair matches first, so that it can be kept. The shorter pattern with the u flag does not
+// work: Babel's translation of it also consumes the character before a lone surrogate.
+const SURROGATE_OR_NUL_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g;
+
+/**
+ * Returns text as SQLite will read it back. A NUL would truncate it and a lone surrogate has
+ * no UTF-8 form, so both become U+FFFD. A UTF-8 decoder may drop a leading byte order mark.
+ */
+const toStorableText = (text) =>
+    text
+        .replace(SURROGATE_OR_NUL_PATTERN, (match) =>
+            match.length === 2 ? match : "\uFFFD"
+        )
+        .replace(/^\uFEFF+/, "");
+
+export const createTextSchema = (message) => z.string(message).overwrite(toStorableText);
+
 export const idSchema = z.string("The id is missing.").min(1, "The id is missing.");
 
 export const dateSchema = z.iso.date("This is not a real date.");

@@ -5,6 +5,7 @@ import { HOUR_MIN } from "../time/units";
 import {
     createIntegerSchema,
     createNullableSchema,
+    createTextSchema,
     dateSchema,
     dateTimeSchema,
     idSchema,
@@ -45,9 +46,10 @@ export const nightFieldsSchema = z
             createIntegerSchema(0, MAX_AWAKENINGS, "Times awake must be from 0 to 20.")
         ),
         note: createNullableSchema(
-            z
-                .string("A note must be text.")
-                .max(MAX_NOTE_LENGTH, "A note can have up to 500 characters.")
+            createTextSchema("A note must be text.").max(
+                MAX_NOTE_LENGTH,
+                "A note can have up to 500 characters."
+            )
         ),
         timeZone: createNullableSchema(timeZoneSchema)
     })
