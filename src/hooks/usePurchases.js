@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { purchaseProduct, restorePurchases } from "@/state/reducers/entitlementReducer";
@@ -10,10 +10,16 @@ import { purchaseProduct, restorePurchases } from "@/state/reducers/entitlementR
 export const usePurchases = () => {
     const dispatch = useDispatch();
     const [status, setStatus] = useState("idle");
+    // A second tap can arrive before the busy status has rendered.
+    const isRequestOpenRef = useRef(false);
 
     const runRequest = async (thunk, busyStatus, failureStatus) => {
+        if (isRequestOpenRef.current) return;
+
+        isRequestOpenRef.current = true;
         setStatus(busyStatus);
         setStatus(await dispatch(thunk).catch(() => failureStatus));
+        isRequestOpenRef.current = false;
     };
 
     return {

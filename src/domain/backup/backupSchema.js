@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { isPlanOpen } from "../rhythm/planLifecycle";
 import { nightSchema } from "../schemas/nightSchema";
 import { placeSchema } from "../schemas/placeSchema";
 import { planSchema } from "../schemas/planSchema";
@@ -24,8 +25,7 @@ const createUniqueListSchema = (entrySchema, keyField) =>
         });
     });
 
-const hasAtMostOneOpenPlan = (plans) =>
-    plans.filter(({ state }) => state === "active" || state === "paused").length <= 1;
+const hasAtMostOneOpenPlan = (plans) => plans.filter(isPlanOpen).length <= 1;
 
 const hasKnownSelectedPlace = ({ places, settings: { selectedPlaceId } }) =>
     selectedPlaceId === null || places.some(({ id }) => id === selectedPlaceId);
