@@ -6,9 +6,15 @@ import { PHASE_COLORS } from "@/theme/colors";
 import { SPACING } from "@/theme/metrics";
 import { PHASE_LABELS } from "@/utils/formatSun";
 
+const LEGEND_LABELS = {
+    ...PHASE_LABELS,
+    nautical: "Nautical",
+    astronomical: "Astronomical"
+};
+
 const PhaseLegend = () => (
     <View accessible style={styles.legend}>
-        {Object.entries(PHASE_LABELS).map(([phase, label]) => (
+        {Object.entries(LEGEND_LABELS).map(([phase, label]) => (
             <View key={phase} style={styles.item}>
                 <ColorDot color={PHASE_COLORS[phase]} />
                 <Text variant="caption" color="textSecondary" style={styles.label}>
@@ -17,7 +23,7 @@ const PhaseLegend = () => (
             </View>
         ))}
         <Text variant="caption" color="textSecondary" style={styles.note}>
-            Civil twilight is “Golden, sun down” and blue hour together.
+            Civil twilight = golden, sun down + blue hour
         </Text>
     </View>
 );
