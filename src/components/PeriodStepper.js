@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_YEAR, MIN_YEAR } from "@/domain/year/supportedYears";
+import { MAX_DATE, MIN_DATE } from "@/domain/year/supportedYears";
 import { usePlusGate } from "@/hooks/usePlusGate";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 
@@ -10,9 +10,6 @@ import IconButton from "./IconButton";
 import PickerDialog from "./PickerDialog";
 import Text from "./Text";
 import Touchable from "./Touchable";
-
-const MIN_DATE = `${MIN_YEAR}-01-01`;
-const MAX_DATE = `${MAX_YEAR}-12-31`;
 
 /**
  * Moves through the supported calendar, which needs Plus. unit is "year" or "month", and the

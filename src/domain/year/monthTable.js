@@ -15,7 +15,7 @@ export const calculateMonthTable = (place, month) => {
     const dayCount = countDaysInMonth(month);
     const sunDays = calculateSunDays(place, addDays(firstDate, -1), dayCount + 1);
 
-    return listDates(firstDate, dayCount).map((date, index) => {
+    const rows = listDates(firstDate, dayCount).map((date, index) => {
         const sunDay = sunDays[index + 1];
         const { start, end } = getDayBounds(date, place.timeZone);
         // listClockChanges excludes its start, and some zones change at midnight.
@@ -29,4 +29,7 @@ export const calculateMonthTable = (place, month) => {
             clockShiftMin: clockChange?.shiftMin ?? null
         };
     });
+
+    // A date that the zone skipped (Pacific/Apia, 2011-12-30) has no segments.
+    return rows.filter(({ segments }) => segments.length > 0);
 };

@@ -4,6 +4,8 @@ import { getYear } from "../time/calendarDate";
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2100;
+export const MIN_DATE = `${MIN_YEAR}-01-01`;
+export const MAX_DATE = `${MAX_YEAR}-12-31`;
 
 const isSupportedYear = (year) => year >= MIN_YEAR && year <= MAX_YEAR;
 

@@ -1,78 +1,81 @@
 import { calculateSeasonEvents } from "../seasons/seasonEvents";
 import { calculateSunYear } from "../sun/sunDay";
-import { countDaysBetween, fromEpochDay, toEpochDay } from "../time/calendarDate";
+import { countDaysBetween, fromEpochDay } from "../time/calendarDate";
 import { getLocalDate } from "../time/localTime";
+import { DAY_MIN } from "../time/units";
 import { countDaysInMonth, listMonths } from "./calendarMonth";
 import { getWallMinute } from "./wallMinute";
 
 /**
- * Returns the earliest and latest { date, timestamp } of eventName. Every year has both: at
- * a pole they are its only sunrise or sunset.
+ * Returns { timestamp, epochDay, minute } for each of sunDays that has eventName. `minute`
+ * counts from 00:00 on the date of solar noon, so a sunset at 00:04 is a late one.
  */
-const findEventExtremes = (sunDays, eventName, firstEpochDay, timeZone) => {
-    let earliest = null;
-    let latest = null;
+const listEvents = (sunDays, eventName, timeZone) =>
+    sunDays
+        .filter((sunDay) => sunDay[eventName] !== null)
+        .map((sunDay) => {
+            const timestamp = sunDay[eventName];
+            const epochDay = Math.floor(
+                getWallMinute(sunDay.solarNoon, 0, timeZone) / DAY_MIN
+            );
 
-    sunDays.forEach((sunDay, dayIndex) => {
-        const timestamp = sunDay[eventName];
-        if (timestamp === null) return;
+            return {
+                timestamp,
+                epochDay,
+                minute: getWallMinute(timestamp, epochDay, timeZone)
+            };
+        });
 
-        const epochDay = firstEpochDay + dayIndex;
-        const minute = getWallMinute(timestamp, epochDay, timeZone);
+/** Returns the { date, timestamp } of the event whose minute selectMinute picks. */
+const findExtremeEvent = (events, selectMinute) => {
+    const minutes = events.map(({ minute }) => minute);
+    const { epochDay, timestamp } = events[minutes.indexOf(selectMinute(...minutes))];
 
-        if (!earliest || minute < earliest.minute)
-            earliest = { epochDay, timestamp, minute };
-        if (!latest || minute > latest.minute) latest = { epochDay, timestamp, minute };
-    });
+    return { date: fromEpochDay(epochDay), timestamp };
+};
 
-    return [earliest, latest].map(({ epochDay, timestamp }) => ({
-        date: fromEpochDay(epochDay),
-        timestamp
-    }));
+// Every year has both events: a pole has one sunrise and one sunset.
+const findExtremes = (sunDays, timeZone) => {
+    const sunrises = listEvents(sunDays, "sunrise", timeZone);
+    const sunsets = listEvents(sunDays, "sunset", timeZone);
+
+    return {
+        earliestSunrise: findExtremeEvent(sunrises, Math.min),
+        latestSunrise: findExtremeEvent(sunrises, Math.max),
+        earliestSunset: findExtremeEvent(sunsets, Math.min),
+        latestSunset: findExtremeEvent(sunsets, Math.max)
+    };
 };
 
 const calculateMean = (values) =>
     values.reduce((sum, value) => sum + value, 0) / values.length;
 
-/** Returns the mean wall minute of eventName, or null if one of sunDays lacks the event. */
-const calculateMeanEventMinute = (sunDays, eventName, firstEpochDay, timeZone) => {
-    if (sunDays.some((sunDay) => sunDay[eventName] === null)) return null;
+/** Returns null if one of sunDays lacks eventName. */
+const calculateMeanEventMinute = (sunDays, eventName, timeZone) => {
+    const events = listEvents(sunDays, eventName, timeZone);
 
-    return calculateMean(
-        sunDays.map((sunDay, dayIndex) =>
-            getWallMinute(sunDay[eventName], firstEpochDay + dayIndex, timeZone)
-        )
-    );
+    if (events.length < sunDays.length) return null;
+    return calculateMean(events.map(({ minute }) => minute));
 };
+
+const countPolarDays = (sunDays, polarState) =>
+    sunDays.filter(({ polar }) => polar === polarState).length;
 
 const calculateMonthAverages = (yearSunDays, year, timeZone) =>
     listMonths(year).map((month) => {
-        const firstEpochDay = toEpochDay(`${month}-01`);
-        const firstIndex = firstEpochDay - toEpochDay(`${year}-01-01`);
+        const firstIndex = countDaysBetween(`${year}-01-01`, `${month}-01`);
         const sunDays = yearSunDays.slice(
             firstIndex,
             firstIndex + countDaysInMonth(month)
         );
-        const countPolarDays = (state) =>
-            sunDays.filter(({ polar }) => polar === state).length;
 
         return {
             month,
             dayLengthMin: calculateMean(sunDays.map((sunDay) => sunDay.dayLengthMin)),
-            sunriseMinute: calculateMeanEventMinute(
-                sunDays,
-                "sunrise",
-                firstEpochDay,
-                timeZone
-            ),
-            sunsetMinute: calculateMeanEventMinute(
-                sunDays,
-                "sunset",
-                firstEpochDay,
-                timeZone
-            ),
-            polarDayCount: countPolarDays("polarDay"),
-            polarNightCount: countPolarDays("polarNight")
+            sunriseMinute: calculateMeanEventMinute(sunDays, "sunrise", timeZone),
+            sunsetMinute: calculateMeanEventMinute(sunDays, "sunset", timeZone),
+            polarDayCount: countPolarDays(sunDays, "polarDay"),
+            polarNightCount: countPolarDays(sunDays, "polarNight")
         };
     });
 
@@ -83,31 +86,14 @@ const listSeasonMarkers = (year, timeZone) =>
         return { name, date, dayIndex: countDaysBetween(`${year}-01-01`, date) };
     });
 
-/**
- * Returns { sunDays, seasonMarkers, monthAverages, extremes } of year. Clock times are
- * compared and averaged from their own date's midnight, so a sunset at 00:04 is a late one.
- */
+/** Returns { sunDays, seasonMarkers, monthAverages, extremes } of year. */
 export const calculateYearOverview = (place, year) => {
-    const { timeZone } = place;
     const sunDays = calculateSunYear(place, year);
-    const firstEpochDay = toEpochDay(`${year}-01-01`);
-    const [earliestSunrise, latestSunrise] = findEventExtremes(
-        sunDays,
-        "sunrise",
-        firstEpochDay,
-        timeZone
-    );
-    const [earliestSunset, latestSunset] = findEventExtremes(
-        sunDays,
-        "sunset",
-        firstEpochDay,
-        timeZone
-    );
 
     return {
         sunDays,
-        seasonMarkers: listSeasonMarkers(year, timeZone),
-        monthAverages: calculateMonthAverages(sunDays, year, timeZone),
-        extremes: { earliestSunrise, latestSunrise, earliestSunset, latestSunset }
+        seasonMarkers: listSeasonMarkers(year, place.timeZone),
+        monthAverages: calculateMonthAverages(sunDays, year, place.timeZone),
+        extremes: findExtremes(sunDays, place.timeZone)
     };
 };
