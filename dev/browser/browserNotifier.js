@@ -1,3 +1,5 @@
+import { createNotificationId } from "@/domain/reminders/notificationChanges";
+
 /** Grants permission and tracks ids, but shows nothing. */
 export const createBrowserNotifier = () => {
     const scheduledIds = new Set();
@@ -5,8 +7,8 @@ export const createBrowserNotifier = () => {
     return {
         getPermissionStatus: async () => "granted",
         requestPermission: async () => "granted",
-        schedule: async (eventKey, date) => {
-            const notificationId = `${eventKey}@${date.toISOString()}`;
+        schedule: async (eventKey, date, content) => {
+            const notificationId = createNotificationId(eventKey, date, content);
 
             scheduledIds.add(notificationId);
             return notificationId;

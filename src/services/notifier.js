@@ -1,8 +1,10 @@
 import * as Notifications from "expo-notifications";
 
+import { createNotificationId } from "@/domain/reminders/notificationChanges";
+
 const CHANNEL_ID = "reminders";
 
-// Android shows the permission prompt only once a channel exists. iOS ignores the call.
+// Android needs the channel before it prompts and before it delivers. iOS ignores the call.
 const createChannel = () =>
     Notifications.setNotificationChannelAsync(CHANNEL_ID, {
         name: "Reminders",
@@ -20,20 +22,34 @@ export const createNotifier = () => {
         })
     });
 
+    // A restored backup can schedule without requestPermission, so both await the channel.
+    let isChannelCreated = false;
+    const ensureChannel = async () => {
+        if (!isChannelCreated) await createChannel();
+        isChannelCreated = true;
+    };
+
     return {
         getPermissionStatus: async () =>
             (await Notifications.getPermissionsAsync()).status,
 
         requestPermission: async () => {
-            await createChannel();
+            await ensureChannel();
             return (await Notifications.requestPermissionsAsync()).status;
         },
 
-        schedule: (eventKey, date, content) =>
-            Notifications.scheduleNotificationAsync({
-                content: { ...content, data: { eventKey } },
-                trigger: { type: "date", date, channelId: CHANNEL_ID }
-            }),
+        schedule: async (eventKey, date, content) => {
+            await ensureChannel();
+            return Notifications.scheduleNotificationAsync({
+                identifier: createNotificationId(eventKey, date, content),
+                content: { ...content, sound: true },
+                trigger: {
+                    type: Notifications.SchedulableTriggerInputTypes.DATE,
+                    date,
+                    channelId: CHANNEL_ID
+                }
+            });
+        },
 
         cancel: (notificationId) =>
             Notifications.cancelScheduledNotificationAsync(notificationId),
@@ -43,7 +59,15 @@ export const createNotifier = () => {
                 (request) => request.identifier
             ),
 
-        addResponseListener: (listener) =>
-            Notifications.addNotificationResponseReceivedListener(listener)
+        addResponseListener: (listener) => {
+            const handleResponse = () => {
+                Notifications.clearLastNotificationResponse();
+                listener();
+            };
+
+            // The response that launched the app arrives before any listener exists.
+            if (Notifications.getLastNotificationResponse()) handleResponse();
+            return Notifications.addNotificationResponseReceivedListener(handleResponse);
+        }
     };
 };
