@@ -14,8 +14,8 @@ const QUOTED_CELL_OR_CR_PATTERN = /(?<![^\uFEFF,;\t|\r\n])((?:"[^"]*")+)|\r\n?/g
 const normalizeLineEndings = (text) =>
     text.replace(QUOTED_CELL_OR_CR_PATTERN, (_, quotedCell) => quotedCell ?? "\n");
 
-/** "Wake Time", "wake_time" and "wakeTime" all give "waketime". */
-const toColumnName = (cell) => cell.toLowerCase().replace(/[^a-z0-9]/g, "");
+/** "Wake Time" and "wake_time" give "waketime". NUL stays, so UTF-16 matches no layout. */
+const toColumnName = (cell) => cell.toLowerCase().replace(/[^a-z0-9\0]/g, "");
 
 const isBlank = (cell) => cell.trim() === "";
 

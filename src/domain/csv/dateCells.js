@@ -1,8 +1,8 @@
 // Dates are matched here, not by date-fns `parse`, which is several times slower and
 // builds its result in the device's zone.
 import { enUS } from "date-fns/locale/en-US";
+import { z } from "zod";
 
-import { dateSchema } from "../schemas/fieldSchemas";
 import { CsvFileError, CsvRowError, quoteCell } from "./csvErrors";
 
 const MIN_YEAR = 1900;
@@ -125,7 +125,7 @@ export const parseDateCell = (text, isMonthFirst) => {
 
     const year = Number(parts[0]);
     const date = parts.map((part) => String(part).padStart(2, "0")).join("-");
-    if (year < MIN_YEAR || year > MAX_YEAR || !dateSchema.safeParse(date).success) {
+    if (year < MIN_YEAR || year > MAX_YEAR || !z.regexes.date.test(date)) {
         throw new CsvRowError(`${quoteCell(text)} is not a real date.`);
     }
     return date;

@@ -1,13 +1,9 @@
-import { StyleSheet, View } from "react-native";
-
-import GradientCard from "@/components/GradientCard";
 import ListGroup from "@/components/ListGroup";
 import ListRow from "@/components/ListRow";
-import Text from "@/components/Text";
 import Columns from "@/components/layout/Columns";
-import { SPACING } from "@/theme/metrics";
 
 import DiaryExample from "./DiaryExample";
+import IntroCard from "./IntroCard";
 
 const SUPPORTED_APPS = [
     { title: "Fitbit", subtitle: "Nights and naps", icon: "watch-outline" },
@@ -28,17 +24,7 @@ const SUPPORTED_APPS = [
 
 const ImportIntro = () => (
     <>
-        <GradientCard style={styles.hero}>
-            <View style={styles.texts}>
-                <Text role="heading" variant="value">
-                    Bring your history
-                </Text>
-                <Text>
-                    Choose a CSV file from another sleep app. You see a preview first, and
-                    the nights in your log stay as they are.
-                </Text>
-            </View>
-        </GradientCard>
+        <IntroCard />
         <Columns
             left={
                 <ListGroup
@@ -54,10 +40,5 @@ const ImportIntro = () => (
         />
     </>
 );
-
-const styles = StyleSheet.create({
-    hero: { paddingVertical: SPACING.xl },
-    texts: { maxWidth: 480, gap: SPACING.xs }
-});
 
 export default ImportIntro;

@@ -29,7 +29,9 @@ const PreviewNight = ({ night, axis }) => {
     return (
         <View accessible style={styles.night}>
             <View style={styles.texts}>
-                <Text variant="bodyStrong">{formatDate(night.date, "EEE d MMM")}</Text>
+                <Text variant="bodyStrong">
+                    {formatDate(night.date, "EEE d MMM yyyy")}
+                </Text>
                 <Text variant="caption" color="textSecondary">
                     {formatTimes(night, hour24)}
                 </Text>
