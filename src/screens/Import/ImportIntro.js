@@ -1,5 +1,6 @@
 import ListGroup from "@/components/ListGroup";
 import ListRow from "@/components/ListRow";
+import Notice from "@/components/Notice";
 import Columns from "@/components/layout/Columns";
 
 import DiaryExample from "./DiaryExample";
@@ -27,16 +28,23 @@ const ImportIntro = () => (
         <IntroCard />
         <Columns
             left={
-                <ListGroup
-                    title="Works with"
-                    footer="The file is read on this device only."
-                >
+                <ListGroup title="Works with">
                     {SUPPORTED_APPS.map((app) => (
                         <ListRow key={app.title} iconColor="sleep" {...app} />
                     ))}
                 </ListGroup>
             }
-            right={<DiaryExample />}
+            right={
+                <>
+                    <DiaryExample />
+                    <Notice
+                        icon="lock-closed-outline"
+                        tone="sleep"
+                        title="Stays on this device"
+                        message="Sunwake reads the file here and sends it nowhere."
+                    />
+                </>
+            }
         />
     </>
 );

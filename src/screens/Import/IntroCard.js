@@ -10,9 +10,9 @@ import { SPACING } from "@/theme/metrics";
 // The drawing is the same for everyone: three nights of a spring at 50° north.
 const DRAWING_PLACE = { lat: 50, lng: 0, timeZone: "UTC" };
 const DRAWING_NIGHTS = [
-    { date: "2027-05-01", bedtime: "22:40", wakeTime: "06:20", opacity: 1 },
-    { date: "2027-04-10", bedtime: "23:40", wakeTime: "07:30", opacity: 0.7 },
-    { date: "2027-03-20", bedtime: "23:00", wakeTime: "06:50", opacity: 0.4 }
+    { date: "2027-05-01", bedtime: "22:40", wakeTime: "06:20" },
+    { date: "2027-04-10", bedtime: "23:40", wakeTime: "07:30" },
+    { date: "2027-03-20", bedtime: "23:00", wakeTime: "06:50" }
 ];
 const DRAWING_AXIS = calculateNightAxis(DRAWING_NIGHTS.map(calculateClockSpan));
 
@@ -38,7 +38,6 @@ const IntroCard = () => {
                         spans={[calculateClockSpan(night)]}
                         axis={DRAWING_AXIS}
                         place={DRAWING_PLACE}
-                        style={{ opacity: night.opacity }}
                     />
                 ))}
             </View>
