@@ -5,17 +5,16 @@ import { getAxisFraction } from "@/domain/sleep/nightAxis";
 import { calculateAxisPhases } from "@/domain/sleep/nightLight";
 import { MINUTE_MS } from "@/domain/time/units";
 import { useTheme } from "@/hooks/useTheme";
-import { PHASE_COLORS, SKY_COLORS, applyOpacity } from "@/theme/colors";
 import { RADIUS } from "@/theme/metrics";
+import { SLEEP_ON_LIGHT_COLORS } from "@/theme/sleepColors";
 
 import PhaseBar from "./PhaseBar";
 
 const SLEEP_HEIGHT_RATIO = 0.5;
 
-// The outline keeps a white sleep visible on the pale color of day.
 const COLORS_ON_LIGHT = {
-    backgroundColor: SKY_COLORS.text,
-    borderColor: applyOpacity(PHASE_COLORS.night, 0.45)
+    backgroundColor: SLEEP_ON_LIGHT_COLORS.fill,
+    borderColor: SLEEP_ON_LIGHT_COLORS.outline
 };
 
 /** Returns the style of a sleep that is sleepHeight high, on place's light or a plain track. */
@@ -42,7 +41,7 @@ const getSpanPosition = (span, axis, sleepHeight) => {
 const NightBar = ({ date, spans, axis, place, height = 14, radius, style }) => {
     const theme = useTheme();
     const { startMin, endMin } = axis;
-    const sleepHeight = Math.round(height * SLEEP_HEIGHT_RATIO) + 1;
+    const sleepHeight = Math.round(height * SLEEP_HEIGHT_RATIO);
 
     const segments = useMemo(() => {
         const phases = place

@@ -6,7 +6,7 @@ import { DAY_MIN, HOUR_MIN } from "../time/units";
 import { getNightClockTimes, isBedtimeOnPreviousDate } from "./nightTimes";
 
 const TICK_INTERVAL_MIN = 6 * HOUR_MIN;
-const MAX_TICK_INTERVAL_COUNT = 5;
+const MAX_TICK_INTERVAL_COUNT = 4;
 const DEFAULT_AXIS = { startMin: -6 * HOUR_MIN, endMin: 12 * HOUR_MIN };
 const MIN_AXIS_LENGTH_MIN = DEFAULT_AXIS.endMin - DEFAULT_AXIS.startMin;
 
@@ -50,7 +50,7 @@ export const calculateNightAxis = (spans) => {
 export const getAxisFraction = (axis, axisMinute) =>
     (axisMinute - axis.startMin) / (axis.endMin - axis.startMin);
 
-/** Returns { hour, fraction } every 6 h, or every 12 h on an axis of more than 30 h. */
+/** Returns { hour, fraction } every 6 h, or every 12 h on an axis of more than 24 h. */
 export const listAxisTicks = (axis) => {
     const isLong =
         axis.endMin - axis.startMin > MAX_TICK_INTERVAL_COUNT * TICK_INTERVAL_MIN;

@@ -12,6 +12,7 @@ import { TYPOGRAPHY } from "@/theme/typography";
 import { formatDuration } from "@/utils/formatDuration";
 
 import DraggableNightBar from "./DraggableNightBar";
+import DurationMessage from "./DurationMessage";
 
 // Messages are below the bar, so that one that appears during a drag does not move it.
 const DurationCard = ({ night, error, onChange }) => {
@@ -40,14 +41,18 @@ const DurationCard = ({ night, error, onChange }) => {
                 </Text>
             )}
             {error && (
-                <Text role="alert" variant="bodyStrong" color="danger" align="center">
-                    {error}
-                </Text>
+                <DurationMessage
+                    tone="danger"
+                    title={error}
+                    message="Change or clear a time to save this night."
+                />
             )}
             {!error && durationMin > MAX_LIKELY_DURATION_MIN && (
-                <Text role="alert" variant="bodyStrong" color="accent" align="center">
-                    Is that right? Morning and evening are easy to mix up.
-                </Text>
+                <DurationMessage
+                    tone="sleep"
+                    title="Is that right?"
+                    message="Morning and evening are easy to mix up."
+                />
             )}
         </Card>
     );

@@ -27,7 +27,7 @@ const NoteField = ({ note, onChange }) => (
 );
 
 const styles = StyleSheet.create({
-    input: { minHeight: 76, maxHeight: 160, fontSize: 15, textAlignVertical: "top" }
+    input: { minHeight: 68, maxHeight: 160, fontSize: 15, textAlignVertical: "top" }
 });
 
 export default NoteField;

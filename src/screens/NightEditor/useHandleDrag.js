@@ -26,6 +26,7 @@ export const useHandleDrag = ({ handles, axis, width, onMove, onActiveChange }) 
     const minutesPerPoint = (axis.endMin - axis.startMin) / width;
 
     const pan = Gesture.Pan()
+        .withTestId("night-bar-drag")
         .enabled(handles.length > 0 && width > 0)
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])

@@ -34,7 +34,7 @@ const LogItem = ({ isFirstOfMonth, isLastOfMonth, ...rowProps }) => {
                     <NightAxisLabels axis={monthAxis} style={styles.axis} />
                 )}
                 {isFirstOfDate && !isFirstOfMonth && <Divider style={styles.divider} />}
-                <SwipeToDelete onDelete={handleDelete}>
+                <SwipeToDelete testId={`swipe-${night.id}`} onDelete={handleDelete}>
                     <NightRow {...rowProps} onDelete={handleDelete} />
                 </SwipeToDelete>
             </View>

@@ -67,10 +67,11 @@ const NightRow = ({
                         spans={listSleepSpans([night])}
                         axis={monthAxis}
                         place={place}
-                        height={16}
+                        height={20}
+                        radius={7}
                     />
                 )}
-                <RowCaption icon="time-outline" text={remarks} />
+                <RowCaption icon="information-circle-outline" text={remarks} />
                 <RowCaption icon="document-text-outline" text={night.note} />
             </View>
         </Touchable>

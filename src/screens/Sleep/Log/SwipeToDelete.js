@@ -22,7 +22,7 @@ const RETURN_DURATION_MS = 180;
  * Calls onDelete when children are released 110 points or more to the left. onDelete
  * resolves to false on failure, and the row then returns.
  */
-const SwipeToDelete = ({ onDelete, children }) => {
+const SwipeToDelete = ({ testId, onDelete, children }) => {
     const theme = useTheme();
     const returnDurationMs = useReducedMotion() ? 0 : RETURN_DURATION_MS;
     const offsetX = useSharedValue(0);
@@ -35,6 +35,7 @@ const SwipeToDelete = ({ onDelete, children }) => {
     };
 
     const pan = Gesture.Pan()
+        .withTestId(testId)
         .activeOffsetX(-ACTIVATION_DISTANCE)
         .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .onStart(() => scheduleOnRN(setIsActionMounted, true))
