@@ -7,27 +7,38 @@ export const calculateMean = (values) =>
         ? null
         : values.reduce((sum, value) => sum + value, 0) / values.length;
 
+/** Measures from the first value, so that a shift of all values changes no rounding. */
+const calculateVariance = (minutes) => {
+    const offsetsMin = minutes.map((minute) => minute - minutes[0]);
+    const meanOffsetMin = calculateMean(offsetsMin);
+
+    return calculateMean(offsetsMin.map((offsetMin) => (offsetMin - meanOffsetMin) ** 2));
+};
+
+const cutBefore = (sortedMinutes, index) => [
+    ...sortedMinutes.slice(index),
+    ...sortedMinutes.slice(0, index).map((minute) => minute + DAY_MIN)
+];
+
 /**
  * Cuts the 24-hour circle at its largest gap and returns minutesOfDay in ascending order
- * from there. Values after the midnight that follows the cut are 1440 or more.
+ * from there. Values after the midnight that follows the cut are 1440 or more. Among equal
+ * gaps the cut with the least variance applies, so the position of midnight has no effect.
  */
 export const unwrapMinutesOfDay = (minutesOfDay) => {
     const sortedMinutes = [...minutesOfDay].sort((first, second) => first - second);
-    let cutIndex = 0;
-    let largestGapMin =
-        sortedMinutes[0] + DAY_MIN - sortedMinutes[sortedMinutes.length - 1];
+    const lastMinute = sortedMinutes[sortedMinutes.length - 1];
+    const gapsMin = sortedMinutes.map(
+        (minute, index) => minute - (sortedMinutes[index - 1] ?? lastMinute - DAY_MIN)
+    );
+    const largestGapMin = Math.max(...gapsMin);
+    const [minutes = []] = gapsMin
+        .flatMap((gapMin, index) =>
+            gapMin === largestGapMin ? [cutBefore(sortedMinutes, index)] : []
+        )
+        .sort((first, second) => calculateVariance(first) - calculateVariance(second));
 
-    for (let index = 1; index < sortedMinutes.length; index++) {
-        const gapMin = sortedMinutes[index] - sortedMinutes[index - 1];
-        if (gapMin > largestGapMin) {
-            largestGapMin = gapMin;
-            cutIndex = index;
-        }
-    }
-    return [
-        ...sortedMinutes.slice(cutIndex),
-        ...sortedMinutes.slice(0, cutIndex).map((minute) => minute + DAY_MIN)
-    ];
+    return minutes;
 };
 
 /** Returns { meanMinute, deviationMin } (population deviation), or null without input. */
@@ -35,8 +46,9 @@ export const calculateClockStatistics = (minutesOfDay) => {
     if (minutesOfDay.length === 0) return null;
 
     const minutes = unwrapMinutesOfDay(minutesOfDay);
-    const mean = calculateMean(minutes);
-    const variance = calculateMean(minutes.map((minute) => (minute - mean) ** 2));
 
-    return { meanMinute: wrapMinuteOfDay(mean), deviationMin: Math.sqrt(variance) };
+    return {
+        meanMinute: wrapMinuteOfDay(calculateMean(minutes)),
+        deviationMin: Math.sqrt(calculateVariance(minutes))
+    };
 };

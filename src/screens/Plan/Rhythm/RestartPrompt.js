@@ -23,7 +23,7 @@ const RestartPrompt = ({ overview: { plan, latestWake } }) => {
         <Notice
             icon="refresh"
             title="Restart?"
-            message={`Your last three wake times were ${comparison} than planned. That happens, and the steps can begin again from where you are.`}
+            message={`Your last three wake times were ${comparison} than planned. The steps can begin again from where you are.`}
         >
             <ButtonRow>
                 <Button

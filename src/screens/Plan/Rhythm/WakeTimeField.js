@@ -31,7 +31,11 @@ const WakeTimeField = ({ label, icon, value, note, onChange }) => {
                         {label}
                     </Text>
                 </View>
-                <Figure variant={isNarrow && !hour24 ? "value" : "title"}>
+                <Figure
+                    variant={isNarrow && !hour24 ? "value" : "title"}
+                    numberOfLines={1}
+                    adjustsFontSizeToFit
+                >
                     {valueText}
                 </Figure>
                 <Text variant="caption" color="textSecondary">

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { getAxisFraction, listSleepSpans } from "@/domain/sleep/nightAxis";
+import { listSleepSpans } from "@/domain/sleep/nightAxis";
 import { useTheme } from "@/hooks/useTheme";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { applyOpacity } from "@/theme/colors";
@@ -10,20 +10,10 @@ import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { formatDate } from "@/utils/formatDate";
 import { formatNightTimes } from "@/utils/formatNight";
 
+import { getSpanInsets } from "./spanInsets";
+
 const describeEntry = (night, hour24) =>
     night ? (formatNightTimes(night, hour24) ?? "no times") : "not logged";
-
-const getSpanStyle = (span, axis) => {
-    const startPercent = 100 * getAxisFraction(axis, span.startMin);
-    const endPercent = 100 * getAxisFraction(axis, span.endMin);
-    const margin = -TOUCH_TARGET_SIZE / 2;
-
-    return {
-        left: `${startPercent}%`,
-        right: `${100 - endPercent}%`,
-        marginHorizontal: margin
-    };
-};
 
 /**
  * The touch targets over one row of a timeline. The row opens its main entry, or a new night
@@ -63,11 +53,16 @@ const EntryTargets = ({ row: { date, sleepDay }, axis }) => {
                 return (
                     span &&
                     night !== sleepDay.mainEntry &&
-                    renderTarget(night, getSpanStyle(span, axis))
+                    renderTarget(night, [getSpanInsets(span, axis), styles.extraEntry])
                 );
             })}
         </View>
     );
 };
+
+const styles = StyleSheet.create({
+    // The margins make even an empty span as wide as a touch target.
+    extraEntry: { marginHorizontal: -TOUCH_TARGET_SIZE / 2 }
+});
 
 export default EntryTargets;

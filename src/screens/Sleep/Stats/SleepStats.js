@@ -9,6 +9,7 @@ import Columns from "@/components/layout/Columns";
 import { usePlusGate } from "@/hooks/usePlusGate";
 import { selectSleepReport } from "@/state/selectors/statisticsSelectors";
 
+import LightLegendCard from "../Log/LightLegendCard";
 import DriftHint from "./DriftHint";
 import QualityCard from "./QualityCard";
 import SummaryCard from "./SummaryCard";
@@ -57,6 +58,7 @@ const SleepStats = () => {
                             <SunriseNotice sunrise={report.sunrise} />
                             <WeekendCard report={report} />
                             <QualityCard report={report} />
+                            <LightLegendCard />
                         </>
                     }
                 />

@@ -7,6 +7,7 @@ import { useLayout } from "@/hooks/useLayout";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { formatDate } from "@/utils/formatDate";
 
+import DurationLabel from "./DurationLabel";
 import EntryTargets from "./EntryTargets";
 
 const BAR_HEIGHT = 38;
@@ -37,6 +38,13 @@ const TimelineBars = ({ timeline: { axis, rows } }) => {
                             height={BAR_HEIGHT}
                             radius={RADIUS.sm}
                         />
+                        {row.sleepDay && (
+                            <DurationLabel
+                                night={row.sleepDay.mainEntry}
+                                axis={axis}
+                                place={row.place}
+                            />
+                        )}
                         <EntryTargets row={row} axis={axis} />
                     </View>
                 </View>

@@ -12,11 +12,12 @@ import TimelineMap from "./TimelineMap";
 // Above this count, rows of a touch target's height no longer fit on one screen.
 const MAX_BAR_COUNT = 7;
 
-const describePlaces = (rows) => {
+const describeLight = (rows, isMap) => {
     const names = new Set(rows.filter((row) => row.place).map((row) => row.place.name));
     const sentences = [];
 
     if (names.size > 0) sentences.push(`Light in ${[...names].join(" and ")}.`);
+    if (names.size > 0 && isMap) sentences.push("Sleep turns dark where the sun was up.");
     if (rows.some((row) => !row.place)) {
         sentences.push("Plain rows are nights in a time zone without a saved place.");
     }
@@ -25,14 +26,15 @@ const describePlaces = (rows) => {
 
 const TimelineCard = ({ timeline }) => {
     const selectedPlace = useSelector(selectSelectedPlace);
-    const Timeline = timeline.rows.length > MAX_BAR_COUNT ? TimelineMap : TimelineBars;
+    const isMap = timeline.rows.length > MAX_BAR_COUNT;
+    const Timeline = isMap ? TimelineMap : TimelineBars;
 
     return (
         <Card title={selectedPlace ? "Your nights against the daylight" : "Your nights"}>
             <Timeline timeline={timeline} />
             {selectedPlace ? (
                 <Text variant="caption" color="textSecondary">
-                    {describePlaces(timeline.rows)}
+                    {describeLight(timeline.rows, isMap)}
                 </Text>
             ) : (
                 <Button

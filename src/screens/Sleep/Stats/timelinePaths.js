@@ -6,10 +6,12 @@ import { LIGHT_PHASES } from "@/domain/sun/lightPhases";
 // Adjacent phases overlap, since antialiasing would leave a seam between exact edges.
 const OVERLAP_WIDTH = 0.5;
 
+const SLEEP_HEIGHT_RATIO = 0.5;
+
 // Android and iOS do not reliably draw the round caps of a line without length.
 const MIN_LINE_LENGTH = 0.1;
 
-/** Returns one { phase, path } of filled rectangles per light phase. */
+/** Maps each phase name, from dark to light, to a path of filled rectangles. */
 export const createPhasePaths = (timeline, width, rowHeight) => {
     const { axis } = timeline;
     const commandsByPhase = Object.fromEntries(
@@ -28,22 +30,38 @@ export const createPhasePaths = (timeline, width, rowHeight) => {
             );
         }
     });
-    return Object.entries(commandsByPhase).map(([phase, commands]) => ({
-        phase,
-        path: commands.join("")
-    }));
+    return Object.fromEntries(
+        Object.entries(commandsByPhase).map(([phase, commands]) => [
+            phase,
+            commands.join("")
+        ])
+    );
 };
 
-/** Returns the center lines of the sleeps in the rows for which includesRow is true. */
-export const createSleepPath = ({ axis, rows }, width, rowHeight, includesRow) =>
-    rows
-        .flatMap((row, rowIndex) =>
-            (includesRow(row) ? row.spans : []).map((span) => {
-                const left = width * getAxisFraction(axis, span.startMin);
-                const right =
-                    width * getAxisFraction(axis, span.endMin) + MIN_LINE_LENGTH;
+/**
+ * Returns { strokeWidth, pathOnLight, pathOnTrack }: the center lines of the sleeps in rows
+ * with and without a place. Their round caps end on the bedtime and the wake time.
+ */
+export const createSleepLines = ({ axis, rows }, width, rowHeight) => {
+    const strokeWidth = rowHeight * SLEEP_HEIGHT_RATIO;
+    const commandsOnLight = [];
+    const commandsOnTrack = [];
 
-                return `M${left.toFixed(1)} ${(rowIndex + 0.5) * rowHeight}H${right.toFixed(1)}`;
-            })
-        )
-        .join("");
+    rows.forEach(({ spans, place }, rowIndex) => {
+        const commands = place ? commandsOnLight : commandsOnTrack;
+        const y = (rowIndex + 0.5) * rowHeight;
+
+        for (const span of spans) {
+            const left = width * getAxisFraction(axis, span.startMin);
+            const right = width * getAxisFraction(axis, span.endMin);
+            const length = Math.max(MIN_LINE_LENGTH, right - left - strokeWidth);
+
+            commands.push(`M${(left + right - length) / 2} ${y}h${length}`);
+        }
+    });
+    return {
+        strokeWidth,
+        pathOnLight: commandsOnLight.join(""),
+        pathOnTrack: commandsOnTrack.join("")
+    };
+};
