@@ -1,13 +1,6 @@
-import { listDailyOccurrences } from "@/domain/reminders/dailyReminders";
-import {
-    isReminderExpired,
-    listEventOccurrences
-} from "@/domain/reminders/eventReminders";
+import { isReminderExpired } from "@/domain/reminders/eventReminders";
 import { calculateNotificationChanges } from "@/domain/reminders/notificationChanges";
-import {
-    formatDailyNotification,
-    formatEventNotification
-} from "@/utils/formatNotification";
+import { listNotifications } from "@/utils/listNotifications";
 
 import { selectDeviceDate } from "./reducers/clockReducer";
 import {
@@ -20,20 +13,6 @@ import {
     selectHasEnabledReminder,
     selectReminderInputs
 } from "./selectors/reminderSelectors";
-
-const listEventNotifications = (inputs, now) =>
-    listEventOccurrences(inputs, now).map((occurrence) => ({
-        eventKey: occurrence.event.key,
-        timestamp: occurrence.timestamp,
-        content: formatEventNotification(occurrence, inputs)
-    }));
-
-const listDailyNotifications = (inputs, now) =>
-    listDailyOccurrences(inputs, now).map((occurrence) => ({
-        eventKey: `${occurrence.kind}:${occurrence.date}`,
-        timestamp: occurrence.timestamp,
-        content: formatDailyNotification(occurrence, inputs)
-    }));
 
 const checkPermission = async (notifier, scheduledIds) => {
     if ((await notifier.getPermissionStatus()) === "granted") return true;
@@ -100,11 +79,9 @@ export const reconcileReminders =
             onPermissionLost();
         }
 
-        const inputs = selectReminderInputs(getState());
         const now = Date.now();
         const { expected, missing, obsoleteIds } = calculateNotificationChanges({
-            eventNotifications: listEventNotifications(inputs, now),
-            dailyNotifications: listDailyNotifications(inputs, now),
+            ...listNotifications(selectReminderInputs(getState()), now),
             scheduledIds,
             now
         });

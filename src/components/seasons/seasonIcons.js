@@ -1,6 +1,6 @@
 export const SEASON_ICONS = {
     winter: "snow",
-    spring: "rose",
+    spring: "flower-outline",
     summer: "sunny",
     autumn: "leaf"
 };
