@@ -6,7 +6,8 @@ import { compareNights } from "@/domain/sleep/nightOrder";
 
 import { userDataLoaded } from "../userDataLoaded";
 
-// Reducers read original(nights): iterating the draft would create a proxy per night.
+// Reducers read original(nights): iterating the draft would create a proxy per night. A
+// save or deletion returns a frozen array, which Immer would otherwise walk to freeze.
 const omitNight = (nights, id) => original(nights).filter((night) => night.id !== id);
 
 const nightsSlice = createSlice({
@@ -20,11 +21,11 @@ const nightsSlice = createSlice({
             );
 
             updatedNights.splice(index === -1 ? updatedNights.length : index, 0, night);
-            return updatedNights;
+            return Object.freeze(updatedNights);
         },
         nightsAdded: (nights, { payload: newNights }) =>
             original(nights).concat(newNights).sort(compareNights),
-        nightDeleted: (nights, { payload: id }) => omitNight(nights, id)
+        nightDeleted: (nights, { payload: id }) => Object.freeze(omitNight(nights, id))
     },
     extraReducers: (builder) =>
         builder.addCase(userDataLoaded, (_, { payload }) =>
