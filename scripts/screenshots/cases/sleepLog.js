@@ -41,6 +41,10 @@ const createEditorCase = (name, query, options) => ({
 
 const createCardCase = (name, nights) => ({
     name: `last-night-${name}`,
+    prepare: (page) =>
+        page
+            .getByText("Last night")
+            .evaluate((title) => title.scrollIntoView({ block: "center" })),
     data: { places: [BERLIN], nights }
 });
 

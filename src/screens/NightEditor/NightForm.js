@@ -43,48 +43,6 @@ const NightForm = ({ storedNight, initialDraft }) => {
         AccessibilityInfo.announceForAccessibility(error);
     };
 
-    const times = (
-        <>
-            <View style={[styles.times, !isLargeText && styles.row]}>
-                {Object.keys(TIME_FIELDS).map((field) => (
-                    <TimeCard
-                        key={field}
-                        field={field}
-                        isoDateTime={night[field]}
-                        onChange={(clockTime) => updateDraft({ [field]: clockTime })}
-                        onNow={draft.date >= today ? () => setTimeToNow(field) : null}
-                        style={!isLargeText && styles.fill}
-                    />
-                ))}
-            </View>
-            <DurationCard night={night} error={error} onChange={updateDraft} />
-            <OtherEntriesNotice date={draft.date} id={storedNight?.id} />
-        </>
-    );
-
-    const details = (
-        <>
-            <QualityCard
-                quality={draft.quality}
-                onChange={(quality) => updateDraft({ quality })}
-            />
-            <AwakeningsCard
-                awakenings={draft.awakenings}
-                onChange={(awakenings) => updateDraft({ awakenings })}
-            />
-            <NoteField note={draft.note} onChange={(note) => updateDraft({ note })} />
-            {storedNight && (
-                <Button
-                    label="Delete night"
-                    icon="trash-outline"
-                    variant="plain"
-                    tone="danger"
-                    onPress={submitDelete}
-                />
-            )}
-        </>
-    );
-
     return (
         <Screen
             hasColumns
@@ -104,7 +62,50 @@ const NightForm = ({ storedNight, initialDraft }) => {
                 />
             }
         >
-            <Columns left={times} right={details} />
+            <View style={[styles.times, !isLargeText && styles.row]}>
+                {Object.keys(TIME_FIELDS).map((field) => (
+                    <TimeCard
+                        key={field}
+                        field={field}
+                        isoDateTime={night[field]}
+                        onChange={(clockTime) => updateDraft({ [field]: clockTime })}
+                        onNow={draft.date >= today ? () => setTimeToNow(field) : null}
+                        style={!isLargeText && styles.fill}
+                    />
+                ))}
+            </View>
+            <DurationCard night={night} error={error} onChange={updateDraft} />
+            <OtherEntriesNotice date={draft.date} id={storedNight?.id} />
+            <Columns
+                left={
+                    <QualityCard
+                        quality={draft.quality}
+                        onChange={(quality) => updateDraft({ quality })}
+                    />
+                }
+                right={
+                    <>
+                        <AwakeningsCard
+                            awakenings={draft.awakenings}
+                            onChange={(awakenings) => updateDraft({ awakenings })}
+                        />
+                        <NoteField
+                            note={draft.note}
+                            onChange={(note) => updateDraft({ note })}
+                        />
+                    </>
+                }
+            />
+            {storedNight && (
+                <Button
+                    label="Delete night"
+                    icon="trash-outline"
+                    variant="plain"
+                    tone="danger"
+                    onPress={submitDelete}
+                    style={styles.delete}
+                />
+            )}
         </Screen>
     );
 };
@@ -113,6 +114,7 @@ const styles = StyleSheet.create({
     times: { gap: SPACING.md },
     row: { flexDirection: "row" },
     fill: { flex: 1 },
+    delete: { alignSelf: "center" },
     wideSave: { alignSelf: "center", width: "50%" }
 });
 

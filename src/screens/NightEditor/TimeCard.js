@@ -52,7 +52,7 @@ const TimeCard = ({ field, isoDateTime, onChange, onNow, style }) => {
                     color={clockTime ? "text" : "textSecondary"}
                     numberOfLines={1}
                     adjustsFontSizeToFit
-                    style={isNarrow && styles.narrowTime}
+                    style={(isNarrow || !hour24) && styles.compactTime}
                 >
                     {timeText ?? "––:––"}
                 </Figure>
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     card: { gap: 0, padding: 0 },
     field: { gap: SPACING.xs, padding: SPACING.lg },
     labelRow: { flexDirection: "row", alignItems: "center", gap: 6 },
-    narrowTime: { fontSize: 28 },
+    compactTime: { fontSize: 28 },
     clear: { position: "absolute", top: 3, right: 0 },
     now: { position: "absolute", bottom: 3, right: 0, paddingHorizontal: SPACING.md }
 });

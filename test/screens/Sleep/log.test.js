@@ -145,6 +145,12 @@ describe("daylight", () => {
         expect(screen.getByText("no place saved in UTC−04:00")).toBeOnTheScreen();
     });
 
+    test("explains the plain tracks of a month without a matching place", async () => {
+        await renderLog([NIGHT], { places: [NEW_YORK] });
+
+        expect(screen.getByText("No place saved in this time zone")).toBeOnTheScreen();
+    });
+
     test("links to Places when none is saved", async () => {
         const { getPathname } = await renderLog([NIGHT], { places: [] });
 

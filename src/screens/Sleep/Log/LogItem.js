@@ -21,7 +21,13 @@ const LogItem = ({ isFirstOfMonth, isLastOfMonth, ...rowProps }) => {
 
     return (
         <>
-            {isFirstOfMonth && <MonthHeading date={night.date} place={monthPlace} />}
+            {isFirstOfMonth && (
+                <MonthHeading
+                    date={night.date}
+                    place={monthPlace}
+                    hasBars={monthAxis !== null}
+                />
+            )}
             <View
                 style={[
                     styles.slice,

@@ -4,16 +4,18 @@ import { useSelector } from "react-redux";
 import SectionTitle from "@/components/SectionTitle";
 import Text from "@/components/Text";
 import { selectDeviceDate } from "@/state/reducers/clockReducer";
+import { selectPlaces } from "@/state/reducers/placesReducer";
 import { SPACING } from "@/theme/metrics";
 import { formatLogDate } from "@/utils/formatNight";
 
-const MonthHeading = ({ date, place }) => {
+const MonthHeading = ({ date, place, hasBars }) => {
     const today = useSelector(selectDeviceDate);
+    const hasPlaces = useSelector(selectPlaces).length > 0;
 
     return (
         <View style={styles.heading}>
             <SectionTitle>{formatLogDate(date, "MMMM", today)}</SectionTitle>
-            {place && (
+            {hasBars && hasPlaces && (
                 <Text
                     variant="caption"
                     color="textSecondary"
@@ -21,7 +23,9 @@ const MonthHeading = ({ date, place }) => {
                     numberOfLines={1}
                     style={styles.place}
                 >
-                    {`Daylight in ${place.name}`}
+                    {place
+                        ? `Daylight in ${place.name}`
+                        : "No place saved in this time zone"}
                 </Text>
             )}
         </View>
