@@ -1,5 +1,5 @@
-// Dates are matched here, not by date-fns `parse`, which is several times slower and
-// builds its result in the device's zone.
+// Dates are matched here, not by date-fns `parse`, which would more than double the time
+// of an import and builds its result in the device's zone.
 import { enUS } from "date-fns/locale/en-US";
 import { z } from "zod";
 

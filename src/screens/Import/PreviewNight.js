@@ -4,23 +4,11 @@ import { useSelector } from "react-redux";
 import NightBar from "@/components/NightBar";
 import Text from "@/components/Text";
 import { listSleepSpans } from "@/domain/sleep/nightAxis";
-import { getNightClockTimes } from "@/domain/sleep/nightTimes";
 import { useLightPlace } from "@/hooks/useLightPlace";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { SPACING } from "@/theme/metrics";
 import { formatDate } from "@/utils/formatDate";
-import { formatClockTime } from "@/utils/formatTime";
-
-const formatTimes = (night, hour24) => {
-    const clockTimes = getNightClockTimes(night);
-    const [bedtime, wakeTime] = [clockTimes.bedtime, clockTimes.wakeTime].map(
-        (clockTime) => clockTime && formatClockTime(clockTime, hour24)
-    );
-
-    if (bedtime && wakeTime) return `${bedtime} – ${wakeTime}`;
-    if (bedtime) return `Bed ${bedtime}`;
-    return wakeTime ? `Woke ${wakeTime}` : "No times";
-};
+import { formatNightTimes } from "@/utils/formatNight";
 
 const PreviewNight = ({ night, axis }) => {
     const hour24 = useSelector(selectHour24);
@@ -33,7 +21,7 @@ const PreviewNight = ({ night, axis }) => {
                     {formatDate(night.date, "EEE d MMM yyyy")}
                 </Text>
                 <Text variant="caption" color="textSecondary">
-                    {formatTimes(night, hour24)}
+                    {formatNightTimes(night, hour24) ?? "No times"}
                 </Text>
             </View>
             <NightBar

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { formatNightsCsv } from "@/domain/csv/formatNightsCsv";
 import { createImportPreview } from "@/domain/csv/importPreview";
@@ -34,8 +34,9 @@ const nightArbitrary = fc
         awakenings: fc.option(fc.nat(20)),
         note: fc.option(noteArbitrary)
     })
-    .map(createNight)
-    .filter((night) => nightSchema.safeParse(night).success);
+    .map((fields) => nightSchema.safeParse(createNight(fields)).data)
+    // CSV has one empty cell for both an empty note and no note.
+    .filter((night) => night && night.note !== "");
 const logArbitrary = fc.array(nightArbitrary, { minLength: 1 });
 
 const listExportedFields = (nights) =>
