@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { SEASON_NAMES, findSeason } from "@/domain/seasons/seasons";
 import { addDays } from "@/domain/time/calendarDate";
