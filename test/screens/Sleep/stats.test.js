@@ -136,7 +136,7 @@ describe("timeline", () => {
     test("names the place of its light", async () => {
         await renderStats();
 
-        expect(screen.getByText("Light in Berlin.")).toBeOnTheScreen();
+        expect(screen.getByText("Daylight in Berlin.")).toBeOnTheScreen();
     });
 
     test("offers Places without a place", async () => {

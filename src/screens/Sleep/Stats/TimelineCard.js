@@ -16,7 +16,7 @@ const describeLight = (rows, isMap) => {
     const names = new Set(rows.filter((row) => row.place).map((row) => row.place.name));
     const sentences = [];
 
-    if (names.size > 0) sentences.push(`Light in ${[...names].join(" and ")}.`);
+    if (names.size > 0) sentences.push(`Daylight in ${[...names].join(" and ")}.`);
     if (names.size > 0 && isMap) sentences.push("Sleep turns dark where the sun was up.");
     if (rows.some((row) => !row.place)) {
         sentences.push("Plain rows are nights in a time zone without a saved place.");
