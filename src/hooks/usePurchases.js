@@ -4,8 +4,8 @@ import { useDispatch } from "react-redux";
 import { purchaseProduct, restorePurchases } from "@/state/reducers/entitlementReducer";
 
 /**
- * Returns { status, isBusy, purchase, restore }. status is "idle", then "purchasing" or
- * "restoring", then the thunk's result, "purchaseFailed" or "restoreFailed".
+ * Returns { status, isBusy, startPurchase, startRestore }. status is "idle", then
+ * "purchasing" or "restoring", then the thunk's result, "purchaseFailed" or "restoreFailed".
  */
 export const usePurchases = () => {
     const dispatch = useDispatch();
@@ -25,8 +25,8 @@ export const usePurchases = () => {
     return {
         status,
         isBusy: status === "purchasing" || status === "restoring",
-        purchase: (productId) =>
+        startPurchase: (productId) =>
             runRequest(purchaseProduct(productId), "purchasing", "purchaseFailed"),
-        restore: () => runRequest(restorePurchases(), "restoring", "restoreFailed")
+        startRestore: () => runRequest(restorePurchases(), "restoring", "restoreFailed")
     };
 };

@@ -5,7 +5,7 @@ import { usePurchases } from "@/hooks/usePurchases";
 import ActionRow from "./ActionRow";
 
 const PurchasesSection = () => {
-    const { status, isBusy, restore } = usePurchases();
+    const { status, isBusy, startRestore } = usePurchases();
 
     return (
         <>
@@ -15,7 +15,7 @@ const PurchasesSection = () => {
                     title="Restore purchases"
                     subtitle="If you bought Plus with this store account"
                     isBusy={isBusy}
-                    onPress={restore}
+                    onPress={startRestore}
                 />
             </ListGroup>
             <PurchaseNotice status={status} />

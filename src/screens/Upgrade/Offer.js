@@ -16,7 +16,7 @@ const LEGAL_LINKS = [
 
 /** `purchases` is the result of usePurchases. */
 const Offer = ({ purchases }) => {
-    const { status, isBusy, purchase, restore } = purchases;
+    const { status, isBusy, startPurchase, startRestore } = purchases;
     const { products, reloadProducts } = useProducts();
 
     return (
@@ -26,7 +26,7 @@ const Offer = ({ purchases }) => {
                     products={products}
                     status={status}
                     isBusy={isBusy}
-                    onPurchase={purchase}
+                    onPurchase={startPurchase}
                 />
             ) : (
                 <>
@@ -40,7 +40,7 @@ const Offer = ({ purchases }) => {
                     label="Restore purchases"
                     isBusy={status === "restoring"}
                     disabled={status === "purchasing"}
-                    onPress={restore}
+                    onPress={startRestore}
                     style={styles.link}
                 />
                 {LEGAL_LINKS.map(({ label, href }) => (

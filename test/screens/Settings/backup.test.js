@@ -90,6 +90,16 @@ describe("import", () => {
         expect(screen.getByRole("radio", { name: "12-hour" })).toBeChecked();
     });
 
+    test("schedules the imported reminders", async () => {
+        const { services } = await renderSettings(createBackupFile());
+
+        await pressButton(IMPORT_NAME);
+
+        expect([...services.notifier.pending.values()]).toContainEqual(
+            expect.objectContaining({ eventKey: "juneSolstice:2027-06-21" })
+        );
+    });
+
     test("changes nothing when the confirmation is declined", async () => {
         const { services, database, initialData } =
             await renderSettings(createBackupFile());
