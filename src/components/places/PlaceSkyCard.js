@@ -5,6 +5,7 @@ import { useSelector } from "react-redux";
 
 import { calculateSunDay } from "@/domain/sun/sunDay";
 import { getLocalDate } from "@/domain/time/localTime";
+import { useElementSize } from "@/hooks/useElementSize";
 import { useSunPath } from "@/hooks/useSunPath";
 import { ThemeContext } from "@/hooks/useTheme";
 import { selectCurrentTime } from "@/state/reducers/clockReducer";
@@ -21,10 +22,8 @@ import Text from "../Text";
 import Touchable from "../Touchable";
 import Sky from "../sky/Sky";
 
-const PATH_HEIGHT = 34;
+const PATH_HEIGHT = 38;
 const PATH_DEPTH = 12;
-const FOOTER_HEIGHT = TOUCH_TARGET_SIZE + SPACING.xs;
-const GROUND_HEIGHT = PATH_DEPTH + FOOTER_HEIGHT;
 
 const describeDaylight = (place, date, hour24) => {
     const sunDay = calculateSunDay(place, date);
@@ -59,6 +58,8 @@ const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action })
         [place, date, hour24]
     );
     const localTime = formatTime(now, place.timeZone, hour24);
+    const location = formatLocation(place);
+    const [footerSize, handleFooterLayout] = useElementSize();
     const Content = onPress ? Touchable : View;
 
     return (
@@ -67,7 +68,7 @@ const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action })
                 <Sky
                     altitudes={altitudes}
                     progress={progress}
-                    groundHeight={GROUND_HEIGHT}
+                    groundHeight={PATH_DEPTH + footerSize.height}
                     pathHeight={PATH_HEIGHT}
                     pathDepth={PATH_DEPTH}
                 />
@@ -75,23 +76,24 @@ const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action })
                     accessible
                     role={onPress ? "radio" : "img"}
                     aria-checked={isSelected}
-                    aria-label={`${name}, local time ${localTime}, ${daylight}`}
+                    aria-label={`${name}, local time ${localTime}, ${daylight}, ${location}`}
                     onPress={onPress}
                     style={styles.content}
                 >
                     <View style={styles.header}>
-                        <View style={styles.titleRow}>
-                            {isSelected && <Icon name="checkmark-circle" size={22} />}
-                            <Text variant="value" style={styles.name}>
-                                {name}
-                            </Text>
-                            <Figure>{localTime}</Figure>
-                        </View>
-                        <Text variant="caption">{formatLocation(place)}</Text>
+                        {isSelected && <Icon name="checkmark-circle" size={22} />}
+                        <Text variant="value" numberOfLines={2} style={styles.name}>
+                            {name}
+                        </Text>
+                        <Figure>{localTime}</Figure>
                     </View>
-                    <View style={[styles.footer, action && styles.footerWithAction]}>
-                        <Text variant="label" maxFontSizeMultiplier={1.3}>
-                            {daylight}
+                    <View
+                        onLayout={handleFooterLayout}
+                        style={[styles.footer, action && styles.footerWithAction]}
+                    >
+                        <Text variant="bodyStrong">{daylight}</Text>
+                        <Text variant="caption" style={styles.location}>
+                            {location}
                         </Text>
                     </View>
                 </Content>
@@ -109,12 +111,17 @@ const styles = StyleSheet.create({
         paddingTop: SPACING.md,
         paddingHorizontal: SPACING.lg
     },
-    header: { paddingBottom: SPACING.xl + PATH_HEIGHT + PATH_DEPTH },
-    titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+    header: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: SPACING.sm,
+        paddingBottom: SPACING.lg + PATH_HEIGHT + PATH_DEPTH
+    },
     name: { flex: 1, minWidth: 0 },
-    footer: { height: FOOTER_HEIGHT, justifyContent: "center" },
+    footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+    location: { opacity: 0.85 },
     footerWithAction: { marginRight: TOUCH_TARGET_SIZE - SPACING.md },
-    action: { position: "absolute", right: SPACING.xs, bottom: 2 }
+    action: { position: "absolute", right: SPACING.xs, bottom: SPACING.sm }
 });
 
 export default PlaceSkyCard;

@@ -18,14 +18,21 @@ test("shows a place's own time and sun times", async () => {
 });
 
 test.each([
-    [REYKJAVIK, "2027-06-21", /^Sunrise 02:55 · Sunset 00:04 \+1 day$/],
-    [TROMSO, "2027-05-18", /^Sunrise .* · No sunset$/],
-    [TROMSO, "2027-06-21", /^Sun stays up$/]
-])("describes the unusual day of case %#", async (place, date, expectedText) => {
-    await renderPlaces([place], { now: `${date}T12:00:00Z` });
+    {
+        place: REYKJAVIK,
+        date: "2027-06-21",
+        expectedText: "Sunrise 02:55 · Sunset 00:04 +1 day"
+    },
+    { place: TROMSO, date: "2027-05-18", expectedText: /^Sunrise .* · No sunset$/ },
+    { place: TROMSO, date: "2027-06-21", expectedText: "Sun stays up" }
+])(
+    "describes the daylight at $place.name on $date",
+    async ({ place, date, expectedText }) => {
+        await renderPlaces([place], { now: `${date}T12:00:00Z` });
 
-    expect(screen.getByRole("radio", { name: expectedText })).toBeOnTheScreen();
-});
+        expect(screen.getByRole("radio", { name: expectedText })).toBeOnTheScreen();
+    }
+);
 
 test("marks the selected place", async () => {
     await renderPlaces([BERLIN, TROMSO]);
