@@ -7,7 +7,7 @@ import { calculateSunDay } from "@/domain/sun/sunDay";
 import { getLocalDate } from "@/domain/time/localTime";
 import { useElementSize } from "@/hooks/useElementSize";
 import { useSunPath } from "@/hooks/useSunPath";
-import { ThemeContext } from "@/hooks/useTheme";
+import { ThemeContext, useTheme } from "@/hooks/useTheme";
 import { selectCurrentTime } from "@/state/reducers/clockReducer";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
@@ -24,6 +24,9 @@ import Sky from "../sky/Sky";
 
 const PATH_HEIGHT = 38;
 const PATH_DEPTH = 12;
+
+// Two lines at the default text size, so that the horizon is right before the first layout.
+const MIN_FOOTER_HEIGHT = 56;
 
 const describeDaylight = (place, date, hour24) => {
     const sunDay = calculateSunDay(place, date);
@@ -47,6 +50,7 @@ const describeDaylight = (place, date, hour24) => {
  * onPress it is a radio button. `action` is a separate control in the bottom corner.
  */
 const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action }) => {
+    const theme = useTheme();
     const now = useSelector(selectCurrentTime);
     const hour24 = useSelector(selectHour24);
     const date = getLocalDate(now, place.timeZone);
@@ -64,11 +68,18 @@ const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action })
 
     return (
         <ThemeContext value={ON_SKY_PALETTE}>
-            <View style={styles.card}>
+            <View
+                style={[
+                    styles.card,
+                    theme.isDark && [styles.outline, { borderColor: theme.border }]
+                ]}
+            >
                 <Sky
                     altitudes={altitudes}
                     progress={progress}
-                    groundHeight={PATH_DEPTH + footerSize.height}
+                    groundHeight={
+                        PATH_DEPTH + Math.max(MIN_FOOTER_HEIGHT, footerSize.height)
+                    }
                     pathHeight={PATH_HEIGHT}
                     pathDepth={PATH_DEPTH}
                 />
@@ -91,7 +102,7 @@ const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action })
                         onLayout={handleFooterLayout}
                         style={[styles.footer, action && styles.footerWithAction]}
                     >
-                        <Text variant="bodyStrong">{daylight}</Text>
+                        <Text variant="label">{daylight}</Text>
                         <Text variant="caption" style={styles.location}>
                             {location}
                         </Text>
@@ -105,6 +116,8 @@ const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action })
 
 const styles = StyleSheet.create({
     card: { flexGrow: 1, borderRadius: RADIUS.lg, overflow: "hidden" },
+    // A night sky has no visible edge on a dark background.
+    outline: { borderWidth: 1 },
     content: {
         flexGrow: 1,
         justifyContent: "space-between",
@@ -118,7 +131,11 @@ const styles = StyleSheet.create({
         paddingBottom: SPACING.lg + PATH_HEIGHT + PATH_DEPTH
     },
     name: { flex: 1, minWidth: 0 },
-    footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+    footer: {
+        minHeight: MIN_FOOTER_HEIGHT,
+        paddingTop: SPACING.sm,
+        paddingBottom: SPACING.md
+    },
     location: { opacity: 0.85 },
     footerWithAction: { marginRight: TOUCH_TARGET_SIZE - SPACING.md },
     action: { position: "absolute", right: SPACING.xs, bottom: SPACING.sm }

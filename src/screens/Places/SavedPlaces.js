@@ -80,7 +80,7 @@ const SavedPlaces = ({ places, onSelect, onEnterCoordinates }) => {
                 <ListRow
                     icon="compass-outline"
                     title="Enter coordinates"
-                    subtitle="For a cabin, a summit or the open sea"
+                    subtitle="For a cabin, a summit or the sea"
                     onPress={onEnterCoordinates}
                 />
             </ListGroup>
