@@ -23,8 +23,6 @@ const createNameMatcher = (name) => {
     const laterWordPrefix = ` ${name}`;
 
     return (searchNames) => {
-        if (!searchNames.includes(name)) return 0;
-
         if (searchNames.startsWith(wholeName)) return MATCH_WEIGHTS.name;
         if (searchNames.includes(wholeName)) return MATCH_WEIGHTS.otherName;
         if (searchNames.startsWith(namePrefix)) return MATCH_WEIGHTS.namePrefix;
@@ -49,6 +47,7 @@ const findCities = (catalog, { name, area }) => {
         // Populations descend, so no later city can qualify either.
         if (MATCH_WEIGHTS.name * populations[index] <= minScore) break;
         if (!areaMatches[areaIndexes[index]]) continue;
+        if (!searchNames[index].includes(name)) continue;
 
         const weight = getMatchWeight(searchNames[index]);
         const score = weight * populations[index];

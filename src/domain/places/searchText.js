@@ -41,9 +41,8 @@ export const normalizeSearchText = (text) =>
 
 /** Returns a test of whether every word of query begins a word of a normalized text. */
 export const createWordMatcher = (query) => {
-    const wordStarts = normalizeSearchText(query)
-        .split(" ")
-        .map((word) => ` ${word}`);
+    const words = new Set(normalizeSearchText(query).split(" "));
+    const wordStarts = [...words].map((word) => ` ${word}`);
 
     return (text) => wordStarts.every((wordStart) => ` ${text}`.includes(wordStart));
 };

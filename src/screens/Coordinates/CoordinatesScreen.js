@@ -50,7 +50,7 @@ const CoordinatesScreen = () => {
     };
 
     const handleSavePress = async () => {
-        const place = form.validate();
+        const place = form.validateForm();
 
         // The keyboard would cover the errors of the lower fields.
         Keyboard.dismiss();

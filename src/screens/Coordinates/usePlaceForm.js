@@ -9,7 +9,7 @@ const toCoordinateText = (degrees) => applyCoordinateSign(String(degrees), degre
 /**
  * Holds the text of { name, lat, lng, timeZone }. `location` is the parsed
  * { lat, lng, timeZone } while those are valid. A field's error appears once the field has
- * been left with text in it, or after validate(), which returns the place or undefined.
+ * been left with text in it, or after validateForm(), which returns the place or undefined.
  */
 export const usePlaceForm = (defaultValues) => {
     const [initialValues] = useState(defaultValues);
@@ -41,7 +41,7 @@ export const usePlaceForm = (defaultValues) => {
             timeZone: city.timeZone
         });
 
-    const validate = () => {
+    const validateForm = () => {
         setCheckedFields(fields);
         return place;
     };
@@ -52,6 +52,6 @@ export const usePlaceForm = (defaultValues) => {
         hasChanges: fields.some((field) => values[field] !== initialValues[field]),
         getFieldProps,
         fillFromCity,
-        validate
+        validateForm
     };
 };

@@ -18,7 +18,7 @@ const PlacesScreen = () => {
     const goBack = useGoBack();
     const navigation = useNavigation();
     const places = useSelector(selectPlaces);
-    const { query, outcome, isSearching, search } = usePlaceSearch();
+    const { query, outcome, isSearching, startSearch } = usePlaceSearch();
 
     const saveAndClose = async (thunk) => {
         // After a double tap the screen has closed already.
@@ -44,8 +44,8 @@ const PlacesScreen = () => {
                         value={query}
                         isBusy={isSearching}
                         autoFocus={places.length === 0}
-                        onChangeText={search}
-                        onSubmitEditing={() => search(query)}
+                        onChangeText={startSearch}
+                        onSubmitEditing={() => startSearch(query)}
                     />
                 </>
             }
@@ -60,8 +60,8 @@ const PlacesScreen = () => {
                 <SearchOutcome
                     outcome={outcome}
                     onSelect={(city) => saveAndClose(addPlace(city))}
-                    onCancel={() => search("")}
-                    onRetry={() => search(query)}
+                    onCancel={() => startSearch("")}
+                    onRetry={() => startSearch(query)}
                     onEnterCoordinates={openCoordinateForm}
                 />
             )}

@@ -24,9 +24,9 @@ const fetchOutcome = async ({ geocode, networkStatus }, searchText) => {
 };
 
 /**
- * Searches as the query changes. Returns { query, outcome, isSearching, search }, where
+ * Searches as the query changes. Returns { query, outcome, isSearching, startSearch }, where
  * outcome.status is "idle", "slow", "unavailable", "noMatch", or "found" with outcome.cities.
- * search(query) drops the answer to any earlier search; an empty query only cancels.
+ * startSearch(query) drops the answer to any earlier search; an empty query cancels.
  */
 export const usePlaceSearch = () => {
     const services = useServices();
@@ -63,7 +63,7 @@ export const usePlaceSearch = () => {
         return cancelSearch;
     }, [request, services]);
 
-    const search = (nextQuery) => {
+    const startSearch = (nextQuery) => {
         const searchText = nextQuery.trim();
 
         setQuery(nextQuery);
@@ -71,5 +71,5 @@ export const usePlaceSearch = () => {
         if (searchText === "") setOutcome(IDLE_OUTCOME);
     };
 
-    return { query, outcome, isSearching: request !== null, search };
+    return { query, outcome, isSearching: request !== null, startSearch };
 };
