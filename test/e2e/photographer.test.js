@@ -13,6 +13,9 @@ const findSliderText = (page, pattern) =>
 
 /** Drags the mouse across locator between two fractions of its width. */
 const dragAcross = async (page, locator, startFraction, endFraction) => {
+    // The sun's path is drawn once the screen is measured, which also enables the gestures.
+    await page.locator("svg path").first().waitFor({ state: "attached" });
+    await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
 
     await page.mouse.move(x + startFraction * width, y + height / 2);

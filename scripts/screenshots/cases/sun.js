@@ -16,7 +16,12 @@ const createCase = (name, now, place, options) => ({
 });
 
 const scrollToLinks = (page) =>
-    page.getByRole("button", { name: "Upcoming events" }).scrollIntoViewIfNeeded();
+    page
+        .getByRole("button", { name: "Season compass" })
+        .evaluate((element) => element.scrollIntoView(false));
+
+const scrollToHorizonNote = (page) =>
+    page.getByText(/free horizon/).evaluate((element) => element.scrollIntoView(false));
 
 const GOLDEN_HOUR = "2027-04-14T19:24:00+02:00";
 const MORNING = "2027-04-14T11:20:00+02:00";
@@ -25,6 +30,10 @@ export default [
     createCase("berlin", GOLDEN_HOUR, null, { data: { settings: { theme: "dark" } } }),
     createCase("berlin-free", MORNING, null, { scenario: "sample" }),
     createCase("berlin-compass", MORNING, null, { prepare: scrollToLinks }),
+    createCase("berlin-table", MORNING, null, {
+        url: "/sun?date=2027-06-21",
+        prepare: scrollToHorizonNote
+    }),
     createCase("berlin-june", MORNING, null, { url: "/sun?date=2027-06-21" }),
     createCase("locked-date", MORNING, null, {
         scenario: "sample",

@@ -5,6 +5,7 @@ import Card from "@/components/Card";
 import LabeledFigure from "@/components/LabeledFigure";
 import { calculateSolarPosition } from "@/domain/sun/solarPosition";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
+import { SPACING } from "@/theme/metrics";
 import { formatDuration } from "@/utils/formatDuration";
 import { formatDecimal } from "@/utils/formatNumber";
 import { formatTime } from "@/utils/formatTime";
@@ -35,7 +36,8 @@ const styles = StyleSheet.create({
     card: {
         flexDirection: "row",
         flexWrap: "wrap",
-        justifyContent: "space-between"
+        justifyContent: "space-between",
+        columnGap: SPACING.xs
     }
 });
 

@@ -25,7 +25,13 @@ const RemainingDaylightBar = ({ sunPath, wakeTimestamp, remainingMin }) => {
 
     return (
         <View style={styles.frame}>
-            <PhaseBar segments={segments} height={TRACK_HEIGHT} style={styles.track} />
+            <View style={[styles.track, { backgroundColor: theme.border }]}>
+                <PhaseBar
+                    segments={segments}
+                    height={TRACK_HEIGHT}
+                    style={styles.dimmed}
+                />
+            </View>
             {remainingMin > 0 && (
                 <PhaseBar
                     segments={barSegments}
@@ -44,7 +50,8 @@ const RemainingDaylightBar = ({ sunPath, wakeTimestamp, remainingMin }) => {
 
 const styles = StyleSheet.create({
     frame: { height: HEIGHT + 6, justifyContent: "center" },
-    track: { opacity: 0.45 },
+    track: { borderRadius: TRACK_HEIGHT / 2 },
+    dimmed: { opacity: 0.3 },
     bar: {
         position: "absolute",
         top: 3,

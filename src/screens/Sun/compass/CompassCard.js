@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Card from "@/components/Card";
 import LabeledFigure from "@/components/LabeledFigure";
 import { calculateSunCourse } from "@/domain/sun/sunCourse";
+import { useLayout } from "@/hooks/useLayout";
 import { SPACING } from "@/theme/metrics";
 import { formatAzimuth, formatMissingSunEvent } from "@/utils/formatSun";
 
@@ -11,9 +12,10 @@ import CompassDial from "./CompassDial";
 import CompassSun from "./CompassSun";
 import ShadowFigure from "./ShadowFigure";
 
-const FIGURES_WIDTH = 112;
+const MAX_DIAL_SIZE = 176;
 
 const CompassCard = ({ place, sunDay }) => {
+    const { isLargeText } = useLayout();
     const course = calculateSunCourse(place, sunDay);
 
     const formatBearing = (azimuth) =>
@@ -22,16 +24,17 @@ const CompassCard = ({ place, sunDay }) => {
     const sunsetText = formatBearing(course.sunsetAzimuth);
 
     return (
-        <Card style={styles.card}>
+        <Card style={!isLargeText && styles.row}>
             <View
                 accessible
                 role="img"
                 aria-label={`Compass. Sunrise: ${sunriseText}. Sunset: ${sunsetText}.`}
+                style={[styles.dial, isLargeText && styles.largeDial]}
             >
                 <CompassDial course={course} />
                 <CompassSun />
             </View>
-            <View style={styles.figures}>
+            <View style={[styles.figures, !isLargeText && styles.figuresColumn]}>
                 <LabeledFigure label="Sunrise bearing" value={sunriseText} />
                 <LabeledFigure label="Sunset bearing" value={sunsetText} />
                 <ShadowFigure timeZone={place.timeZone} />
@@ -41,14 +44,12 @@ const CompassCard = ({ place, sunDay }) => {
 };
 
 const styles = StyleSheet.create({
-    card: {
-        flexDirection: "row",
-        flexWrap: "wrap",
-        alignItems: "center",
-        justifyContent: "center",
-        columnGap: SPACING.xl
-    },
-    figures: { flexGrow: 1, flexBasis: FIGURES_WIDTH, gap: SPACING.sm }
+    row: { flexDirection: "row", alignItems: "center", justifyContent: "space-around" },
+    dial: { width: "50%", maxWidth: MAX_DIAL_SIZE, aspectRatio: 1, alignSelf: "center" },
+    largeDial: { width: MAX_DIAL_SIZE },
+    figures: { gap: SPACING.sm },
+    // A fixed width keeps the dial still while the shadow's text changes.
+    figuresColumn: { width: "45%" }
 });
 
 export default memo(CompassCard);

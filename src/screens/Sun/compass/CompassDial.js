@@ -6,8 +6,8 @@ import { FONTS, TYPOGRAPHY } from "@/theme/typography";
 
 import {
     CENTER,
-    COMPASS_SIZE,
     HORIZON_RADIUS,
+    VIEW_BOX,
     createRadialLine,
     projectBearing,
     projectPosition
@@ -27,7 +27,7 @@ const CompassDial = ({ course }) => {
     );
 
     return (
-        <Svg width={COMPASS_SIZE} height={COMPASS_SIZE}>
+        <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
             <Circle
                 cx={CENTER}
                 cy={CENTER}

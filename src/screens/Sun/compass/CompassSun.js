@@ -8,13 +8,13 @@ import { PHASE_COLORS } from "@/theme/colors";
 import { useSunMoment } from "../timeline/useSunMoment";
 import {
     CENTER,
-    COMPASS_SIZE,
     HORIZON_RADIUS,
+    VIEW_BOX,
     createRadialLine,
     projectPosition
 } from "./compassGeometry";
 
-// The height, in points, of the object whose shadow is drawn.
+// The height, in view box units, of the object whose shadow is drawn.
 const GNOMON_HEIGHT = 16;
 const MAX_SHADOW_LENGTH = HORIZON_RADIUS - 8;
 
@@ -27,7 +27,12 @@ const CompassSun = () => {
     const { x, y } = projectPosition(moment);
 
     return (
-        <Svg width={COMPASS_SIZE} height={COMPASS_SIZE} style={StyleSheet.absoluteFill}>
+        <Svg
+            width="100%"
+            height="100%"
+            viewBox={VIEW_BOX}
+            style={StyleSheet.absoluteFill}
+        >
             {isSunUp && (
                 <Line
                     {...createRadialLine(

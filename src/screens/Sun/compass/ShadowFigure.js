@@ -14,7 +14,7 @@ const ShadowFigure = ({ timeZone }) => {
 
     return (
         <LabeledFigure
-            label={`Shadow at ${formatTime(timestamp, timeZone, hour24)}`}
+            label={`Shadow, ${formatTime(timestamp, timeZone, hour24)}`}
             value={formatShadowRatio(calculateShadowRatio(altitude))}
         />
     );

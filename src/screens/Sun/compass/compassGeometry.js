@@ -1,7 +1,9 @@
 import { RADIANS_PER_DEGREE } from "@/domain/sun/angles";
 
-export const COMPASS_SIZE = 156;
-export const CENTER = COMPASS_SIZE / 2;
+const SIZE = 156;
+
+export const VIEW_BOX = `0 0 ${SIZE} ${SIZE}`;
+export const CENTER = SIZE / 2;
 export const HORIZON_RADIUS = 58;
 
 /** Returns the { x, y } at `radius` from the center toward azimuthDeg; north is up. */

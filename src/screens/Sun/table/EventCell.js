@@ -3,19 +3,21 @@ import { StyleSheet, View } from "react-native";
 import Text from "@/components/Text";
 import { TYPOGRAPHY } from "@/theme/typography";
 
+import EventTime from "./EventTime";
+
 const EventCell = ({ label, text, dayOffset, isMissing }) => (
     <View
         accessible
         aria-label={[label, text, dayOffset].filter(Boolean).join(", ")}
         style={styles.cell}
     >
-        <Text
-            color={isMissing ? "textSecondary" : "text"}
-            align="right"
-            style={isMissing ? styles.missing : styles.time}
-        >
-            {text}
-        </Text>
+        {isMissing ? (
+            <Text color="textSecondary" align="right" style={styles.missing}>
+                {text}
+            </Text>
+        ) : (
+            <EventTime text={text} />
+        )}
         {dayOffset && (
             <Text variant="caption" color="accent" align="right">
                 {dayOffset}
@@ -26,7 +28,6 @@ const EventCell = ({ label, text, dayOffset, isMissing }) => (
 
 const styles = StyleSheet.create({
     cell: { flex: 1 },
-    time: { fontSize: 14 },
     missing: { fontSize: TYPOGRAPHY.caption.fontSize }
 });
 

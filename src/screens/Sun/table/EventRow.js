@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import ColorDot from "@/components/ColorDot";
 import Text from "@/components/Text";
 import { PHASE_COLORS } from "@/theme/colors";
@@ -10,7 +12,7 @@ const EventRow = ({ title, phase, cells, note }) => (
         header={
             <>
                 <ColorDot color={PHASE_COLORS[phase]} />
-                <Text>{title}</Text>
+                <Text style={styles.title}>{title}</Text>
             </>
         }
         footer={
@@ -26,5 +28,9 @@ const EventRow = ({ title, phase, cells, note }) => (
         ))}
     </TableRow>
 );
+
+const styles = StyleSheet.create({
+    title: { flexShrink: 1 }
+});
 
 export default EventRow;

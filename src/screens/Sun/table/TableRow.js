@@ -1,14 +1,19 @@
 import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
 
 import { useLayout } from "@/hooks/useLayout";
+import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { SPACING } from "@/theme/metrics";
 
-const HEADER_WIDTH = 124;
-const CELLS_WIDTH = 198;
+const HEADER_WIDTH = 122;
+const CELLS_WIDTH_24_HOUR = 164;
+const CELLS_WIDTH_12_HOUR = 188;
 
 /** Puts children beside `header`, or below it when the table is too narrow for both. */
 const TableRow = ({ header, footer, children }) => {
     const { isLargeText } = useLayout();
+    const hour24 = useSelector(selectHour24);
+    const cellsWidth = hour24 ? CELLS_WIDTH_24_HOUR : CELLS_WIDTH_12_HOUR;
 
     return (
         <View style={styles.row}>
@@ -16,7 +21,7 @@ const TableRow = ({ header, footer, children }) => {
                 <View style={[styles.header, isLargeText && styles.fullWidth]}>
                     {header}
                 </View>
-                <View style={styles.cells}>{children}</View>
+                <View style={[styles.cells, { flexBasis: cellsWidth }]}>{children}</View>
             </View>
             {footer}
         </View>
@@ -44,8 +49,7 @@ const styles = StyleSheet.create({
     cells: {
         flexDirection: "row",
         gap: SPACING.xs,
-        flexGrow: 2,
-        flexBasis: CELLS_WIDTH,
+        flexGrow: 8,
         minWidth: 0
     }
 });
