@@ -26,7 +26,7 @@ export const listHorizonCrossings = (sunPath) =>
  * Returns { minuteIndex, timestamp, phase, altitude, azimuth } for a minute of sunPath;
  * minuteIndex is limited to the last one. A phase begins at its displayed, rounded minute.
  */
-export const calculateSunMoment = (place, sunPath, requestedMinuteIndex) => {
+export const calculateSunSample = (place, sunPath, requestedMinuteIndex) => {
     const minuteIndex = Math.min(requestedMinuteIndex, countMinutes(sunPath) - 1);
     const timestamp = sunPath.start + minuteIndex * MINUTE_MS;
     const { phase } = sunPath.segments.find(({ end }) => roundToMinute(end) > timestamp);

@@ -16,8 +16,8 @@ import { useSunDate } from "./date/useSunDate";
 import EventTable from "./table/EventTable";
 import PathScrubArea from "./timeline/PathScrubArea";
 import PlaybackControls from "./timeline/PlaybackControls";
-import SunMomentProvider from "./timeline/SunMomentProvider";
 import SunReadout from "./timeline/SunReadout";
+import SunSampleProvider from "./timeline/SunSampleProvider";
 import { useTimeline } from "./timeline/useTimeline";
 
 const SunDetail = ({ place }) => {
@@ -56,7 +56,7 @@ const SunDetail = ({ place }) => {
     );
 
     return (
-        <SunMomentProvider place={place} timeline={timeline}>
+        <SunSampleProvider place={place} timeline={timeline}>
             <SkyScreen hasColumns hero={hero}>
                 <PlaybackControls
                     timeline={timeline}
@@ -82,7 +82,7 @@ const SunDetail = ({ place }) => {
                     }
                 />
             </SkyScreen>
-        </SunMomentProvider>
+        </SunSampleProvider>
     );
 };
 

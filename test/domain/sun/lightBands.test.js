@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { calculateLightBand } from "@/domain/sun/lightBands";
 import { calculateSolarPosition } from "@/domain/sun/solarPosition";

@@ -1,5 +1,5 @@
 import { calculatePhaseSegments } from "@/domain/sun/phaseSegments";
-import { calculateSunMoment, listHorizonCrossings } from "@/domain/sun/sunTimeline";
+import { calculateSunSample, listHorizonCrossings } from "@/domain/sun/sunTimeline";
 import { toClockTime, toMinuteOfDay } from "@/domain/time/clockTime";
 import { getDayBounds } from "@/domain/time/localTime";
 import { DAY_MIN, MINUTE_MS } from "@/domain/time/units";
@@ -37,7 +37,7 @@ test.each([
 ])("the phase at %s agrees with the rounded event times", (clockTime, phase) => {
     const sunPath = createSunPath(BERLIN, "2027-04-14");
 
-    expect(calculateSunMoment(BERLIN, sunPath, toMinuteOfDay(clockTime)).phase).toBe(
+    expect(calculateSunSample(BERLIN, sunPath, toMinuteOfDay(clockTime)).phase).toBe(
         phase
     );
 });
@@ -45,7 +45,7 @@ test.each([
 test("a minute index beyond a 23-hour day selects its last minute", () => {
     const sunPath = createSunPath(BERLIN, "2027-03-28");
 
-    expect(calculateSunMoment(BERLIN, sunPath, DAY_MIN).timestamp).toBe(
+    expect(calculateSunSample(BERLIN, sunPath, DAY_MIN).timestamp).toBe(
         sunPath.end - MINUTE_MS
     );
 });

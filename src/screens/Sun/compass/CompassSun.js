@@ -5,7 +5,7 @@ import { calculateShadowRatio } from "@/domain/sun/shadow";
 import { useTheme } from "@/hooks/useTheme";
 import { PHASE_COLORS } from "@/theme/colors";
 
-import { useSunMoment } from "../timeline/useSunMoment";
+import { useSunSample } from "../timeline/useSunSample";
 import {
     CENTER,
     HORIZON_RADIUS,
@@ -21,10 +21,10 @@ const MAX_SHADOW_LENGTH = HORIZON_RADIUS - 8;
 /** Draws the sun and its shadow over a CompassDial; below the horizon the sun is a ring. */
 const CompassSun = () => {
     const theme = useTheme();
-    const moment = useSunMoment();
-    const shadowRatio = calculateShadowRatio(moment.altitude);
+    const sample = useSunSample();
+    const shadowRatio = calculateShadowRatio(sample.altitude);
     const isSunUp = shadowRatio !== null;
-    const { x, y } = projectPosition(moment);
+    const { x, y } = projectPosition(sample);
 
     return (
         <Svg
@@ -36,7 +36,7 @@ const CompassSun = () => {
             {isSunUp && (
                 <Line
                     {...createRadialLine(
-                        moment.azimuth + 180,
+                        sample.azimuth + 180,
                         0,
                         Math.min(shadowRatio * GNOMON_HEIGHT, MAX_SHADOW_LENGTH)
                     )}

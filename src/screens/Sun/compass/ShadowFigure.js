@@ -6,11 +6,11 @@ import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { formatShadowRatio } from "@/utils/formatSun";
 import { formatTime } from "@/utils/formatTime";
 
-import { useSunMoment } from "../timeline/useSunMoment";
+import { useSunSample } from "../timeline/useSunSample";
 
 const ShadowFigure = ({ timeZone }) => {
     const hour24 = useSelector(selectHour24);
-    const { timestamp, altitude } = useSunMoment();
+    const { timestamp, altitude } = useSunSample();
 
     return (
         <LabeledFigure

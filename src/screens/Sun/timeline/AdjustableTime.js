@@ -7,7 +7,7 @@ import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { PHASE_LABELS, formatAltitude } from "@/utils/formatSun";
 import { formatTime } from "@/utils/formatTime";
 
-import { useSunMoment } from "./useSunMoment";
+import { useSunSample } from "./useSunSample";
 
 const STEP_MIN = 15;
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -15,7 +15,7 @@ const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 /** Presents its children to a screen reader as a slider that moves the timeline. */
 const AdjustableTime = ({ timeline, timeZone, style, children }) => {
     const hour24 = useSelector(selectHour24);
-    const { minuteIndex, timestamp, phase, altitude } = useSunMoment();
+    const { minuteIndex, timestamp, phase, altitude } = useSunSample();
     const minuteCount = countMinutes(timeline.sunPath);
     const time = formatTime(timestamp, timeZone, hour24);
 

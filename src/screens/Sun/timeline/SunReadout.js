@@ -10,13 +10,13 @@ import { SPACING } from "@/theme/metrics";
 import { PHASE_LABELS, formatAltitude, formatAzimuth } from "@/utils/formatSun";
 import { formatTime } from "@/utils/formatTime";
 
-import { useSunMoment } from "./useSunMoment";
+import { useSunSample } from "./useSunSample";
 
 // No row wraps, since a change of height would move the path under the finger.
 const SunReadout = ({ place }) => {
     const hour24 = useSelector(selectHour24);
     const { isNarrow, isLargeText } = useLayout();
-    const { timestamp, phase, altitude, azimuth } = useSunMoment();
+    const { timestamp, phase, altitude, azimuth } = useSunSample();
     const rowStyle = !isLargeText && styles.row;
     const angleProps = {
         variant: isNarrow && !hour24 ? "heading" : "value",

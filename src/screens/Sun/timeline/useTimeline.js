@@ -28,7 +28,7 @@ const calculateClockProgress = (sunPath, date, timeZone, now) => {
 
 /**
  * Owns `progress`, the shared value of the position within sunPath. Moving it renders
- * nothing here; SunMomentProvider passes it on to the components that show it as text.
+ * nothing here; SunSampleProvider passes it on to the components that show it as text.
  */
 export const useTimeline = (sunPath, date, timeZone) => {
     const now = useSelector(selectCurrentTime);

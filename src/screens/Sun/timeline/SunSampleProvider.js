@@ -2,19 +2,19 @@ import { useMemo, useState } from "react";
 import { useAnimatedReaction } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { calculateSunMoment, countMinutes } from "@/domain/sun/sunTimeline";
+import { calculateSunSample, countMinutes } from "@/domain/sun/sunTimeline";
 
-import { SunMomentContext } from "./useSunMoment";
+import { SunSampleContext } from "./useSunSample";
 
-/** Follows the timeline by the minute. A step renders only the callers of useSunMoment. */
-const SunMomentProvider = ({ place, timeline, children }) => {
+/** Follows the timeline by the minute. A step renders only the callers of useSunSample. */
+const SunSampleProvider = ({ place, timeline, children }) => {
     const { sunPath, progress, clockProgress } = timeline;
     const minuteCount = countMinutes(sunPath);
     const [minuteIndex, setMinuteIndex] = useState(
         Math.round(clockProgress * minuteCount)
     );
-    const moment = useMemo(
-        () => calculateSunMoment(place, sunPath, minuteIndex),
+    const sample = useMemo(
+        () => calculateSunSample(place, sunPath, minuteIndex),
         [place, sunPath, minuteIndex]
     );
 
@@ -26,7 +26,7 @@ const SunMomentProvider = ({ place, timeline, children }) => {
         }
     );
 
-    return <SunMomentContext value={moment}>{children}</SunMomentContext>;
+    return <SunSampleContext value={sample}>{children}</SunSampleContext>;
 };
 
-export default SunMomentProvider;
+export default SunSampleProvider;
