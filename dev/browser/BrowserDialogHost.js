@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import BottomSheet from "@/components/BottomSheet";
 import Button from "@/components/Button";
@@ -32,7 +33,7 @@ const BrowserDialogHost = ({ children }) => {
     };
 
     return (
-        <>
+        <SafeAreaProvider>
             {children}
             {request && (
                 <BottomSheet title={request.title} onClose={() => closeDialog(false)}>
@@ -51,7 +52,7 @@ const BrowserDialogHost = ({ children }) => {
                     />
                 </BottomSheet>
             )}
-        </>
+        </SafeAreaProvider>
     );
 };
 
