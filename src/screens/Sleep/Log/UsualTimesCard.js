@@ -30,17 +30,13 @@ const UsualTimesCard = ({ style }) => {
     const buttonStyle = !isLargeText && styles.button;
 
     if (!suggestion) return null;
-
-    // No-break spaces keep each time whole when the question wraps.
-    const times = formatNightTimes(suggestion, hour24).replace(/ /g, "\u00A0");
-
     return (
         <GradientCard style={style}>
             <View style={styles.texts}>
                 <Text role="heading" variant="value">
                     {greeting}
                 </Text>
-                <Text>{`Did you sleep your usual ${times}?`}</Text>
+                <Text>{`Did you sleep your usual ${formatNightTimes(suggestion, hour24)}?`}</Text>
             </View>
             <View style={[styles.buttons, !isLargeText && styles.row]}>
                 <Button
