@@ -1,4 +1,5 @@
 import { calculateSeasonEvents } from "../seasons/seasonEvents";
+import { calculateMean } from "../sleep/clockStatistics";
 import { calculateSunYear } from "../sun/sunDay";
 import { countDaysBetween, fromEpochDay } from "../time/calendarDate";
 import { getLocalDate } from "../time/localTime";
@@ -46,9 +47,6 @@ const findExtremes = (sunDays, timeZone) => {
         latestSunset: findExtremeEvent(sunsets, Math.max)
     };
 };
-
-const calculateMean = (values) =>
-    values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Returns null if one of sunDays lacks eventName. */
 const calculateMeanEventMinute = (sunDays, eventName, timeZone) => {

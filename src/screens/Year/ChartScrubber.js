@@ -44,12 +44,13 @@ const ChartScrubber = ({
 
         return Gesture.Race(
             Gesture.Pan()
+                .withTestId(`${label}: drag`)
                 .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
                 .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
                 .onUpdate(handleTouch),
             Gesture.Tap().maxDistance(ACTIVATION_DISTANCE).onEnd(handleTouch)
         );
-    }, [width, itemCount, sharedIndex, setIndex]);
+    }, [label, width, itemCount, sharedIndex, setIndex]);
 
     const handleAccessibilityAction = ({ nativeEvent }) => {
         const { step } = actions.find(({ name }) => name === nativeEvent.actionName);
