@@ -4,6 +4,7 @@ test("reads a free article offline and follows its link", async () => {
     const page = await openApp({ scenario: "sample" });
 
     await clickControl(page, "tab", /Learn/);
+    await page.waitForLoadState("networkidle");
     await page.context().setOffline(true);
     await clickButton(page, /^Why indoors is darker/);
     await findVisibleText(page, "5,000 lux");

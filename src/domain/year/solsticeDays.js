@@ -2,6 +2,10 @@ import { calculateSolsticeDates } from "../seasons/seasonEvents";
 import { calculateSunDay } from "../sun/sunDay";
 import { countDaysBetween, getMonth, getYear } from "../time/calendarDate";
 
+// Refraction adds about 0.6 min more at a solstice than at an equinox, which outweighs the
+// seasonal change very near the equator.
+const EQUATORIAL_LATITUDE_DEG = 1;
+
 const createSolsticeDay = (place, kind, date) => ({
     kind,
     date,
@@ -17,6 +21,9 @@ export const listSolsticeDays = (place, year) => {
         createSolsticeDay(place, "shortest", winterSolstice)
     ];
 };
+
+/** Returns true where day lengths are so alike that a solstice need not be an extreme. */
+export const isNearEquator = (place) => Math.abs(place.lat) < EQUATORIAL_LATITUDE_DEG;
 
 /** Counts the days from date to the next solstice day of kind; 0 on the day itself. */
 export const countDaysToSolstice = (place, date, kind) => {

@@ -15,6 +15,7 @@ const DOT_SIZE = 14;
 const DayLengthCurve = ({ yCoordinates, ticks, seasonMarkers, sharedIndex, width }) => {
     const theme = useTheme();
     const gradientId = useId();
+    const fillColor = theme.isDark ? theme.accent : PHASE_COLORS.golden;
     const columnWidth = width / yCoordinates.length;
     const curveWidth = width - columnWidth;
     const curvePath = createCurvePath(yCoordinates, curveWidth);
@@ -31,16 +32,8 @@ const DayLengthCurve = ({ yCoordinates, ticks, seasonMarkers, sharedIndex, width
             <Svg width={width} height={CURVE_HEIGHT}>
                 <Defs>
                     <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-                        <Stop
-                            offset={0}
-                            stopColor={PHASE_COLORS.golden}
-                            stopOpacity={0.5}
-                        />
-                        <Stop
-                            offset={1}
-                            stopColor={PHASE_COLORS.golden}
-                            stopOpacity={0.04}
-                        />
+                        <Stop offset={0} stopColor={fillColor} stopOpacity={0.4} />
+                        <Stop offset={1} stopColor={fillColor} stopOpacity={0.04} />
                     </LinearGradient>
                 </Defs>
                 {ticks.map(({ y }) => (

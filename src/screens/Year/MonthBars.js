@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Text from "@/components/Text";
 import { HOUR_MIN } from "@/domain/time/units";
 import { useTheme } from "@/hooks/useTheme";
-import { PHASE_COLORS, applyOpacity } from "@/theme/colors";
+import { PHASE_COLORS } from "@/theme/colors";
 import { formatDate } from "@/utils/formatDate";
 
 const MAX_BAR_HEIGHT = 92;
@@ -14,6 +14,8 @@ export const MONTH_BARS_HEIGHT = 132;
 /** One bar per month from 0 h, with its rounded hours above and its initial below. */
 const MonthBars = ({ monthAverages, selectedIndex }) => {
     const theme = useTheme();
+    // A dark palette's accent can be as golden as the other bars.
+    const selectedColor = theme.isDark ? theme.text : theme.accent;
     const maxDayLengthMin = Math.max(
         ...monthAverages.map(({ dayLengthMin }) => dayLengthMin)
     );
@@ -24,11 +26,6 @@ const MonthBars = ({ monthAverages, selectedIndex }) => {
                 const isSelected = index === selectedIndex;
                 const textColor = isSelected ? "text" : "textSecondary";
                 const height = (MAX_BAR_HEIGHT * dayLengthMin) / maxDayLengthMin;
-                // The golden color is too close to a dark palette's accent at full opacity.
-                const idleColor = applyOpacity(
-                    PHASE_COLORS.golden,
-                    theme.isDark ? 0.35 : 0.8
-                );
 
                 return (
                     <View key={month} style={styles.column}>
@@ -40,7 +37,9 @@ const MonthBars = ({ monthAverages, selectedIndex }) => {
                                 styles.bar,
                                 {
                                     height,
-                                    backgroundColor: isSelected ? theme.accent : idleColor
+                                    backgroundColor: isSelected
+                                        ? selectedColor
+                                        : PHASE_COLORS.golden
                                 }
                             ]}
                         />

@@ -4,6 +4,7 @@ import Text from "@/components/Text";
 import {
     calculateSolsticeProgress,
     countDaysToSolstice,
+    isNearEquator,
     listSolsticeDays
 } from "@/domain/year/solsticeDays";
 import { formatDate, formatDayCountdown } from "@/utils/formatDate";
@@ -30,6 +31,12 @@ const SolsticeDaysCard = ({ place, year, today }) => {
     return (
         <Card title="Solstices">
             <FigureGrid figures={figures} />
+            {isNearEquator(place) && (
+                <Text variant="caption" color="textSecondary">
+                    This close to the equator, all days are within minutes of each other,
+                    and the very shortest may not be a solstice.
+                </Text>
+            )}
             {today && (
                 <>
                     <Divider />

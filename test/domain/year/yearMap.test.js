@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { calculatePhaseSegments } from "@/domain/sun/phaseSegments";
 import { countDaysBetween, listDates } from "@/domain/time/calendarDate";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { getLocalClockTime } from "@/domain/time/localTime";
 import { DAY_MIN, HOUR_MIN } from "@/domain/time/units";

@@ -5,7 +5,7 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 import { Path } from "react-native-svg";
 
-import { BERLIN, REYKJAVIK } from "../../../dev/samplePlaces";
+import { BERLIN, QUITO, REYKJAVIK } from "../../../dev/samplePlaces";
 import { renderApp } from "../../support/renderApp";
 import { advanceTime, layOutViews, pressButton } from "../../support/userActions";
 
@@ -140,6 +140,12 @@ test("shows the daylight gained since the last solstice", async () => {
     await renderYear();
 
     expect(screen.getByText("6 h 12 min gained since 21 December")).toBeOnTheScreen();
+});
+
+test("qualifies the shortest day near the equator", async () => {
+    await renderYear({ place: QUITO });
+
+    expect(screen.getByText(/^This close to the equator/)).toBeOnTheScreen();
 });
 
 test("marks a latest sunset that falls on the next date", async () => {

@@ -10,12 +10,14 @@ import { formatDuration } from "@/utils/formatDuration";
 import { formatCount } from "@/utils/formatNumber";
 import { SOLSTICE_DAY_LABELS, formatSolsticeChange } from "@/utils/formatSolstice";
 
-const DATE_PATTERN = "d\u00A0MMM";
+const NO_BREAK_SPACE = "\u00A0";
+const DATE_PATTERN = `d${NO_BREAK_SPACE}MMM`;
 
 const SolsticeCard = ({ place, date }) => {
     const progress = useMemo(() => calculateSolsticeProgress(place, date), [place, date]);
     const { next } = progress;
     const dayCount = countDaysBetween(date, next.date);
+    const dayLengthText = formatDuration(next.dayLengthMin).replace(/ /g, NO_BREAK_SPACE);
 
     return (
         <DashboardCard
@@ -25,7 +27,7 @@ const SolsticeCard = ({ place, date }) => {
         >
             <Figure>{dayCount === 0 ? "Today" : formatCount(dayCount, "day")}</Figure>
             <Text variant="caption" color="textSecondary">
-                {`${formatDate(next.date, DATE_PATTERN)} · ${formatDuration(next.dayLengthMin)}`}
+                {`${formatDate(next.date, DATE_PATTERN)} · ${dayLengthText}`}
             </Text>
             <Text variant="caption" color="textSecondary">
                 {formatSolsticeChange(progress, DATE_PATTERN)}
