@@ -1,11 +1,10 @@
+import { BERLIN } from "../../dev/samplePlaces";
 import { clickButton, clickControl, findVisibleText, openApp } from "./support/journey";
 
 test("reads a free article offline and follows its link", async () => {
-    const page = await openApp({ scenario: "sample" });
+    const page = await openApp({ scenario: "offline", data: { places: [BERLIN] } });
 
     await clickControl(page, "tab", /Learn/);
-    await page.waitForLoadState("networkidle");
-    await page.context().setOffline(true);
     await clickButton(page, /^Why indoors is darker/);
     await findVisibleText(page, "5,000 lux");
     await clickControl(page, "link", "See today’s light");

@@ -21,7 +21,7 @@ test("stops at the last date when a drag leaves the curve", async () => {
 
     await chart.hover();
     await page.mouse.down();
-    await page.mouse.move(box.x + box.width + 10, box.y + box.height / 2, { steps: 10 });
+    await page.mouse.move(box.x + box.width + 30, box.y + box.height / 2, { steps: 30 });
     await page.mouse.up();
 
     expect(await findVisibleText(page, "Day length · 31 December")).toContain(
