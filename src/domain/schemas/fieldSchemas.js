@@ -2,6 +2,7 @@
 import { z } from "zod";
 
 import { isSupportedTimeZone } from "../time/timeZone";
+import { resolveTimeZoneName } from "../time/timeZoneAliases";
 
 // A pair matches first, so that it can be kept. The shorter pattern with the u flag does not
 // work: Babel's translation of it also consumes the character before a lone surrogate.
@@ -36,6 +37,7 @@ export const clockTimeSchema = z.iso.time({
 
 export const timeZoneSchema = z
     .string("Choose a time zone.")
+    .overwrite(resolveTimeZoneName)
     .refine(isSupportedTimeZone, "This time zone is not known.");
 
 /** Accepts null or a missing key, and yields null for both. */

@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import { parseCoordinate } from "../places/coordinates";
-import { resolveTimeZoneName } from "../time/timeZoneAliases";
 import {
     createTextSchema,
     dateTimeSchema,
@@ -17,7 +16,7 @@ export const placeSchema = z.object({
     name: createTextSchema("Enter a name.").trim().min(1, "Enter a name."),
     lat: createCoordinateSchema(90, "Enter a latitude between −90 and 90."),
     lng: createCoordinateSchema(180, "Enter a longitude between −180 and 180."),
-    timeZone: z.preprocess(resolveTimeZoneName, timeZoneSchema),
+    timeZone: timeZoneSchema,
     createdAt: dateTimeSchema
 });
 
@@ -28,7 +27,7 @@ const createCoordinateTextSchema = (axis) =>
 export const locationFormSchema = z.object({
     lat: createCoordinateTextSchema("lat"),
     lng: createCoordinateTextSchema("lng"),
-    timeZone: placeSchema.shape.timeZone
+    timeZone: timeZoneSchema
 });
 
 export const placeFormSchema = locationFormSchema.extend({
