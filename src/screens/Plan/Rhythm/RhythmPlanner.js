@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
 
-import { usePlanCompletion } from "@/hooks/usePlanCompletion";
 import { selectIsPlus } from "@/state/reducers/entitlementReducer";
 import { selectPlanOverview } from "@/state/selectors/rhythmSelectors";
 
@@ -14,8 +13,6 @@ const RhythmPlanner = () => {
     const overview = useSelector(selectPlanOverview);
     // The id of the completed plan from which the user opened the setup form.
     const [replacedPlanId, setReplacedPlanId] = useState(null);
-
-    usePlanCompletion();
 
     if (!isPlus) return <LockedPlanner hasPlan={overview !== null} />;
     if (!overview) return <PlanSetup />;
