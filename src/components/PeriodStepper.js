@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { MAX_DATE, MIN_DATE } from "@/domain/year/supportedYears";
+import { MAX_DATE, MIN_DATE } from "@/domain/time/supportedDates";
 import { usePlusGate } from "@/hooks/usePlusGate";
 import { SPACING, TOUCH_TARGET_SIZE } from "@/theme/metrics";
 

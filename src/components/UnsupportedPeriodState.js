@@ -1,4 +1,4 @@
-import { MAX_YEAR, MIN_YEAR } from "@/domain/year/supportedYears";
+import { MAX_YEAR, MIN_YEAR } from "@/domain/time/supportedDates";
 
 import Button from "./Button";
 import EmptyState from "./EmptyState";

@@ -21,9 +21,7 @@ const SkyScreen = ({ hero, hasColumns = false, children }) => {
     const [isSheetAtTop, setIsSheetAtTop] = useState(false);
 
     const handleScroll = ({ nativeEvent }) =>
-        setIsSheetAtTop(
-            nativeEvent.contentOffset.y > heroSize.height - RADIUS.sheet - insets.top
-        );
+        setIsSheetAtTop(nativeEvent.contentOffset.y > heroSize.height - insets.top);
 
     return (
         <View style={[styles.fill, { backgroundColor: theme.background }]}>

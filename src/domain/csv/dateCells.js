@@ -3,9 +3,9 @@
 import { enUS } from "date-fns/locale/en-US";
 import { z } from "zod";
 
+import { MIN_YEAR } from "../time/supportedDates";
 import { CsvFileError, CsvRowError, quoteCell } from "./csvErrors";
 
-const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
 const MONTH_COUNT = 12;
 const MAX_DAY_OF_MONTH = 31;

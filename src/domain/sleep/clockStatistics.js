@@ -1,11 +1,6 @@
+import { calculateMean } from "../calculateMean";
 import { wrapMinuteOfDay } from "../time/clockTime";
 import { DAY_MIN } from "../time/units";
-
-/** Returns null for an empty array. */
-export const calculateMean = (values) =>
-    values.length === 0
-        ? null
-        : values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Measures from the first value, so that a shift of all values changes no rounding. */
 const calculateVariance = (minutes) => {

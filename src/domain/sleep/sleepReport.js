@@ -1,5 +1,5 @@
+import { calculateMean } from "../calculateMean";
 import { getWeekday } from "../time/calendarDate";
-import { calculateMean } from "./clockStatistics";
 import { groupSleepDays } from "./sleepDays";
 import { getPeriodStartDate, sliceRecentNights } from "./sleepPeriod";
 import {

@@ -1,6 +1,7 @@
+import { calculateMean } from "../calculateMean";
 import { toClockTime } from "../time/clockTime";
 import { getRecordedMinuteOfDay } from "../time/isoDateTime";
-import { calculateClockStatistics, calculateMean } from "./clockStatistics";
+import { calculateClockStatistics } from "./clockStatistics";
 import { groupSleepDays } from "./sleepDays";
 
 export const MIN_STATISTICS_NIGHT_COUNT = 3;

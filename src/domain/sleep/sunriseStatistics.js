@@ -1,7 +1,7 @@
+import { calculateMean } from "../calculateMean";
 import { calculateSunDays } from "../sun/sunDay";
 import { roundToMinute } from "../time/localTime";
 import { MINUTE_MS } from "../time/units";
-import { calculateMean } from "./clockStatistics";
 import { groupRowsByPlace } from "./sleepTimeline";
 
 const compareRunWithSun = ({ place, rows }) => {

@@ -1,5 +1,5 @@
+import { calculateMean } from "../calculateMean";
 import { calculateSeasonEvents } from "../seasons/seasonEvents";
-import { calculateMean } from "../sleep/clockStatistics";
 import { calculateSunYear } from "../sun/sunDay";
 import { countDaysBetween, fromEpochDay } from "../time/calendarDate";
 import { getLocalDate } from "../time/localTime";

@@ -5,8 +5,8 @@ import NoPlaceState from "@/components/NoPlaceState";
 import UnsupportedPeriodState from "@/components/UnsupportedPeriodState";
 import Screen from "@/components/layout/Screen";
 import StackHeader from "@/components/layout/StackHeader";
+import { monthParamSchema } from "@/domain/time/supportedDates";
 import { toMonth } from "@/domain/year/calendarMonth";
-import { monthParamSchema } from "@/domain/year/supportedYears";
 import { selectIsPlus } from "@/state/reducers/entitlementReducer";
 import { selectPlaceDate, selectSelectedPlace } from "@/state/reducers/placesReducer";
 

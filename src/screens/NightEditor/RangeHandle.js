@@ -31,7 +31,7 @@ const RangeHandle = ({ handle, onMove }) => {
     return (
         <View
             accessible
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuetext={formatClockTime(toClockTime(handle.minute), hour24)}
             accessibilityActions={ACCESSIBILITY_ACTIONS}

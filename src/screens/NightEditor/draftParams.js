@@ -1,10 +1,11 @@
 import { clockTimeSchema, dateSchema } from "@/domain/schemas/fieldSchemas";
 import { createEmptyDraft } from "@/domain/sleep/nightDraft";
 import { addDays } from "@/domain/time/calendarDate";
+import { MIN_DATE } from "@/domain/time/supportedDates";
 
 /** The latest date is tomorrow, the wake date of tonight's bedtime. */
 export const getDateLimits = (today) => ({
-    minimumDate: "1900-01-01",
+    minimumDate: MIN_DATE,
     maximumDate: addDays(today, 1)
 });
 

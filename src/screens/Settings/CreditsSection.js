@@ -7,6 +7,7 @@ const CREDITS = [
         title: "Time zones of cities",
         source: "timezone-boundary-builder, ©\u00A0OpenStreetMap contributors, ODbL"
     },
+    { title: "Country and zone names", source: "Unicode CLDR, Unicode License v3" },
     {
         title: "Sun and seasons",
         source: "Jean Meeus, Astronomical Algorithms; VSOP87 by Bretagnon and Francou"

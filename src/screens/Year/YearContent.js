@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 
 import Card from "@/components/Card";
 import PeriodStepper from "@/components/PeriodStepper";
+import PhaseLegend from "@/components/PhaseLegend";
 import Columns from "@/components/layout/Columns";
 import { countDaysBetween, getMonth, getYear } from "@/domain/time/calendarDate";
 import { calculateYearOverview } from "@/domain/year/yearOverview";
@@ -11,7 +12,6 @@ import { selectHour24 } from "@/state/reducers/settingsReducer";
 import DayLengthCard from "./DayLengthCard";
 import ExtremesCard from "./ExtremesCard";
 import MonthAveragesCard from "./MonthAveragesCard";
-import PhaseLegend from "./PhaseLegend";
 import SolsticeDaysCard from "./SolsticeDaysCard";
 import YearMap from "./YearMap";
 import { describeYearMap } from "./describeYear";

@@ -8,7 +8,7 @@ import UnsupportedPeriodState from "@/components/UnsupportedPeriodState";
 import Screen from "@/components/layout/Screen";
 import StackHeader from "@/components/layout/StackHeader";
 import { getYear } from "@/domain/time/calendarDate";
-import { yearParamSchema } from "@/domain/year/supportedYears";
+import { yearParamSchema } from "@/domain/time/supportedDates";
 import { selectIsPlus } from "@/state/reducers/entitlementReducer";
 import { selectPlaceDate, selectSelectedPlace } from "@/state/reducers/placesReducer";
 

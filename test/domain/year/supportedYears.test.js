@@ -1,4 +1,4 @@
-import { monthParamSchema, yearParamSchema } from "@/domain/year/supportedYears";
+import { monthParamSchema, yearParamSchema } from "@/domain/time/supportedDates";
 
 test.each([1900, 2100])("accepts the year %i", (year) => {
     expect(yearParamSchema.parse(String(year))).toBe(year);

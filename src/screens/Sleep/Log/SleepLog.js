@@ -8,8 +8,8 @@ import { selectNights } from "@/state/reducers/nightsReducer";
 import { selectLogRowReader } from "@/state/selectors/nightSelectors";
 import { SPACING } from "@/theme/metrics";
 
+import LightLegendCard from "../LightLegendCard";
 import LatestNightCard from "./LatestNightCard";
-import LightLegendCard from "./LightLegendCard";
 import LogItem from "./LogItem";
 import LogPrompts from "./LogPrompts";
 

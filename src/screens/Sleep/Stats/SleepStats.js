@@ -9,7 +9,7 @@ import Columns from "@/components/layout/Columns";
 import { usePlusGate } from "@/hooks/usePlusGate";
 import { selectSleepReport } from "@/state/selectors/statisticsSelectors";
 
-import LightLegendCard from "../Log/LightLegendCard";
+import LightLegendCard from "../LightLegendCard";
 import DriftHint from "./DriftHint";
 import QualityCard from "./QualityCard";
 import SummaryCard from "./SummaryCard";

@@ -4,12 +4,12 @@ import { StyleSheet, View } from "react-native";
 import PickerDialog from "@/components/PickerDialog";
 import SkyButton from "@/components/sky/SkyButton";
 import { getDayBounds, getLocalDate } from "@/domain/time/localTime";
+import { MAX_DATE, MIN_DATE } from "@/domain/time/supportedDates";
 import { useLayout } from "@/hooks/useLayout";
 import { SPACING } from "@/theme/metrics";
 import { formatDate } from "@/utils/formatDate";
 
 import DayStepButton from "./DayStepButton";
-import { MAX_DATE, MIN_DATE } from "./useSunDate";
 
 const MAX_WIDTH = 420;
 

@@ -3,11 +3,9 @@ import { useSelector } from "react-redux";
 
 import { dateSchema } from "@/domain/schemas/fieldSchemas";
 import { getDayBounds, getLocalDate } from "@/domain/time/localTime";
+import { MAX_DATE, MIN_DATE } from "@/domain/time/supportedDates";
 import { usePlusGate } from "@/hooks/usePlusGate";
 import { selectPlaceDate } from "@/state/reducers/placesReducer";
-
-export const MIN_DATE = "1900-01-01";
-export const MAX_DATE = "2100-12-31";
 
 const supportedDateSchema = dateSchema.refine(
     (date) => date >= MIN_DATE && date <= MAX_DATE

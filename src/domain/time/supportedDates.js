@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { getYear } from "../time/calendarDate";
+import { getYear } from "./calendarDate";
 
 export const MIN_YEAR = 1900;
 export const MAX_YEAR = 2100;

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import ColorDot from "@/components/ColorDot";
-import Text from "@/components/Text";
 import { PHASE_COLORS } from "@/theme/colors";
 import { SPACING } from "@/theme/metrics";
 import { PHASE_LABELS } from "@/utils/formatSun";
+
+import ColorDot from "./ColorDot";
+import Text from "./Text";
 
 const LEGEND_LABELS = {
     ...PHASE_LABELS,

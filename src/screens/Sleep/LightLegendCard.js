@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 
 import Card from "@/components/Card";
-import PhaseLegend from "@/screens/Year/PhaseLegend";
+import PhaseLegend from "@/components/PhaseLegend";
 import { selectPlaces } from "@/state/reducers/placesReducer";
 
 const LightLegendCard = () => {
