@@ -29,6 +29,7 @@ module.exports = defineConfig([
             "no-nested-ternary": "error",
             "no-shadow": "error",
             "prefer-const": "error",
+            "import/named": "error",
             "import/no-cycle": ["error", { ignoreExternal: true }],
             "import/no-restricted-paths": [
                 "error",

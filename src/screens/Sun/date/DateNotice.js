@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 import Button from "@/components/Button";
 import Notice from "@/components/Notice";
 import { getYear } from "@/domain/time/calendarDate";
+import { MAX_DATE, MIN_DATE } from "@/domain/time/supportedDates";
 import { SPACING } from "@/theme/metrics";
 import { formatDate } from "@/utils/formatDate";
-
-import { MAX_DATE, MIN_DATE } from "./useSunDate";
 
 const YEAR_RANGE = `from ${getYear(MIN_DATE)} to ${getYear(MAX_DATE)}`;
 
