@@ -7,6 +7,11 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 const DEVICES = {
     small: { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } },
     phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+    phoneLandscape: {
+        viewport: { width: 844, height: 390 },
+        insets: { left: 47, right: 47, bottom: 21 }
+    },
+    splitView: { viewport: { width: 507, height: 768 }, insets: { top: 24, bottom: 20 } },
     tabletPortrait: {
         viewport: { width: 768, height: 1024 },
         insets: { top: 24, bottom: 20 }

@@ -1,4 +1,4 @@
-import { router, usePathname } from "expo-router";
+import { useNavigationContainerRef, usePathname } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -18,6 +18,7 @@ const SideBar = () => {
     const theme = useTheme();
     const insets = useSafeAreaInsets();
     const isFull = useWindowDimensions().width >= FULL_SIDE_BAR_MIN_WIDTH;
+    const navigationRef = useNavigationContainerRef();
     const pathname = usePathname();
     const [selectedTab, setSelectedTab] = useState(TABS[0]);
 
@@ -25,8 +26,13 @@ const SideBar = () => {
     const visibleTab = TABS.find((tab) => tab.href === pathname);
     if (visibleTab && visibleTab !== selectedTab) setSelectedTab(visibleTab);
 
+    // `pop` closes the pushed screens, and `merge` keeps the tab's date or view.
     const openTab = (tab) =>
-        visibleTab ? router.navigate(tab.href) : router.dismissTo(tab.href);
+        navigationRef.navigate(
+            "(tabs)",
+            { screen: tab.routeName, merge: true },
+            { pop: true }
+        );
 
     return (
         <View

@@ -8,6 +8,14 @@ import { TABS } from "./tabs";
 const TabBar = ({ state, navigation, insets }) => {
     const theme = useTheme();
 
+    const openTab = (tab) => {
+        const route = state.routes.find(({ name }) => name === tab.routeName);
+
+        // useScrollToTop listens to tabPress. The params hold the tab's date or view.
+        navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+        navigation.navigate(route.name, route.params);
+    };
+
     return (
         <View
             role="tablist"
@@ -27,7 +35,7 @@ const TabBar = ({ state, navigation, insets }) => {
                     key={tab.routeName}
                     tab={tab}
                     isSelected={tab.routeName === state.routes[state.index].name}
-                    onPress={() => navigation.navigate(tab.routeName)}
+                    onPress={() => openTab(tab)}
                     style={styles.tab}
                 />
             ))}

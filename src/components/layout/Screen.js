@@ -1,3 +1,5 @@
+import { useScrollToTop } from "expo-router";
+import { useRef } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -25,6 +27,10 @@ const Screen = ({
     const insets = useSafeAreaInsets();
     const contentStyle = useContentStyle(hasColumns);
     const contentBottomInset = footer ? 0 : insets.bottom;
+    const defaultScrollRef = useRef(null);
+    const scrollViewRef = scrollRef ?? defaultScrollRef;
+
+    useScrollToTop(scrollViewRef);
 
     return (
         // Android draws edge to edge and does not resize the window, so it needs padding too.
@@ -45,7 +51,7 @@ const Screen = ({
             <View style={styles.fill}>
                 {isScrollable ? (
                     <ScrollView
-                        ref={scrollRef}
+                        ref={scrollViewRef}
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[
                             contentStyle,

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useScrollToTop } from "expo-router";
+import { useRef, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -19,6 +20,9 @@ const SkyScreen = ({ hero, hasColumns = false, children }) => {
     const contentStyle = useContentStyle(hasColumns);
     const [heroSize, handleHeroLayout] = useElementSize();
     const [isSheetAtTop, setIsSheetAtTop] = useState(false);
+    const scrollViewRef = useRef(null);
+
+    useScrollToTop(scrollViewRef);
 
     const handleScroll = ({ nativeEvent }) =>
         setIsSheetAtTop(nativeEvent.contentOffset.y > heroSize.height - insets.top);
@@ -26,7 +30,12 @@ const SkyScreen = ({ hero, hasColumns = false, children }) => {
     return (
         <View style={[styles.fill, { backgroundColor: theme.background }]}>
             <FocusedStatusBar isOnDark={theme.isDark || !isSheetAtTop} />
-            <ScrollView bounces={false} scrollEventThrottle={32} onScroll={handleScroll}>
+            <ScrollView
+                ref={scrollViewRef}
+                bounces={false}
+                scrollEventThrottle={32}
+                onScroll={handleScroll}
+            >
                 <View onLayout={handleHeroLayout}>{hero}</View>
                 <View
                     style={[
