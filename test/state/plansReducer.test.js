@@ -50,6 +50,12 @@ describe("startPlan", () => {
         );
     });
 
+    test("rejects a startDate after the supported years", async () => {
+        const thunk = startPlan({ ...FIELDS, startDate: "2101-01-01" });
+
+        await expect(readPlansAfter(thunk)).rejects.toThrow("by the end of 2100");
+    });
+
     test("first completes a plan that has reached its end date", async () => {
         const plans = await readPlansAfter(startPlan(FIELDS), { plans: [FINISHED_PLAN] });
 

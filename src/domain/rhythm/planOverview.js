@@ -43,6 +43,7 @@ export const calculatePlanOverview = (plan, nights, today) => {
         status,
         observedWakes,
         latestWake,
+        isCompleted: status === "reached" || status === "finished",
         isBehind: status === "running" && isPlanBehind(plan, observedWakes)
     };
 };

@@ -1,3 +1,4 @@
+import { MAX_DURATION_MIN } from "../schemas/nightSchema";
 import { groupSleepDays } from "../sleep/sleepDays";
 import { sliceRecentNights } from "../sleep/sleepPeriod";
 import { calculateAverageDurationMin } from "../sleep/sleepStatistics";
@@ -16,7 +17,8 @@ export const calculateRecentDurationMin = (nights, today) =>
 
 /**
  * Returns { durationMin, isAssumed }: the larger of the recent average and the average when
- * the plan began, so that short nights during a plan never move the bedtime later.
+ * the plan began, so that short nights during a plan never move the bedtime later. It is at
+ * most 20 h, which overlapping entries or a restored baseline can exceed.
  */
 export const calculatePlannedSleep = (plan, nights, today) => {
     const durationsMin = [
@@ -24,9 +26,11 @@ export const calculatePlannedSleep = (plan, nights, today) => {
         calculateRecentDurationMin(nights, today)
     ].filter(Boolean);
 
-    return durationsMin.length === 0
-        ? { durationMin: ASSUMED_DURATION_MIN, isAssumed: true }
-        : { durationMin: Math.round(Math.max(...durationsMin)), isAssumed: false };
+    if (durationsMin.length === 0)
+        return { durationMin: ASSUMED_DURATION_MIN, isAssumed: true };
+
+    const durationMin = Math.min(Math.max(...durationsMin), MAX_DURATION_MIN);
+    return { durationMin: Math.round(durationMin), isAssumed: false };
 };
 
 /**

@@ -10,7 +10,7 @@ const calculateVariance = (minutes) => {
     return calculateMean(offsetsMin.map((offsetMin) => (offsetMin - meanOffsetMin) ** 2));
 };
 
-const cutBefore = (sortedMinutes, index) => [
+const unwrapFromIndex = (sortedMinutes, index) => [
     ...sortedMinutes.slice(index),
     ...sortedMinutes.slice(0, index).map((minute) => minute + DAY_MIN)
 ];
@@ -29,7 +29,7 @@ export const unwrapMinutesOfDay = (minutesOfDay) => {
     const largestGapMin = Math.max(...gapsMin);
     const [minutes = []] = gapsMin
         .flatMap((gapMin, index) =>
-            gapMin === largestGapMin ? [cutBefore(sortedMinutes, index)] : []
+            gapMin === largestGapMin ? [unwrapFromIndex(sortedMinutes, index)] : []
         )
         .sort((first, second) => calculateVariance(first) - calculateVariance(second));
 

@@ -2,7 +2,7 @@ import { calculatePhaseSegments } from "../sun/phaseSegments";
 import { calculateSunDay } from "../sun/sunDay";
 import { addDays } from "../time/calendarDate";
 import { toClockTime } from "../time/clockTime";
-import { getRecordedDate, getRecordedOffsetMin } from "../time/isoDateTime";
+import { getRecordedMinuteOfDay, getRecordedOffsetMin } from "../time/isoDateTime";
 import { resolveLocalTime, roundToMinute } from "../time/localTime";
 import { getOffsetMin } from "../time/timeZone";
 import { DAY_MIN, MINUTE_MS } from "../time/units";
@@ -55,14 +55,22 @@ export const calculateAxisPhases = (place, date, axis) => {
 };
 
 /**
+ * Returns the timestamp of night.wakeTime, to the minute, on night.date. A restored night can
+ * record another date in wakeTime, and its bar is drawn on the light of night.date.
+ */
+export const getWakeTimestamp = ({ date, wakeTime }) =>
+    Date.parse(date) +
+    (getRecordedMinuteOfDay(wakeTime) - getRecordedOffsetMin(wakeTime)) * MINUTE_MS;
+
+/**
  * Returns the whole minutes from the displayed sunrise to night.wakeTime, negative for
  * waking before it. Returns null without a place, a wake time or a sunrise.
  */
-export const calculateWakeAfterSunriseMin = ({ wakeTime }, place) => {
-    if (!place || !wakeTime) return null;
+export const calculateWakeAfterSunriseMin = (night, place) => {
+    if (!place || !night.wakeTime) return null;
 
-    const { sunrise } = calculateSunDay(place, getRecordedDate(wakeTime));
+    const { sunrise } = calculateSunDay(place, night.date);
     if (sunrise === null) return null;
 
-    return Math.floor((Date.parse(wakeTime) - roundToMinute(sunrise)) / MINUTE_MS);
+    return (getWakeTimestamp(night) - roundToMinute(sunrise)) / MINUTE_MS;
 };

@@ -2,6 +2,7 @@ import { calculateMean } from "../calculateMean";
 import { calculateSunDays } from "../sun/sunDay";
 import { roundToMinute } from "../time/localTime";
 import { MINUTE_MS } from "../time/units";
+import { getWakeTimestamp } from "./nightLight";
 import { groupRowsByPlace } from "./sleepTimeline";
 
 const compareRunWithSun = ({ place, rows }) => {
@@ -14,7 +15,7 @@ const compareRunWithSun = ({ place, rows }) => {
         const { sunrise, sunset } = sunDays[index];
         if (!sleepDay?.wakeTime || sunrise === null || sunset === null) return [];
 
-        const wakeTimestamp = Date.parse(sleepDay.wakeTime);
+        const wakeTimestamp = getWakeTimestamp(sleepDay);
         return {
             afterSunriseMin: (wakeTimestamp - roundToMinute(sunrise)) / MINUTE_MS,
             sunUpMin: Math.max(0, sunset - Math.max(wakeTimestamp, sunrise)) / MINUTE_MS

@@ -32,7 +32,7 @@ const listLatestWakeDays = (nights, today, dayCount) => {
     return sleepDays;
 };
 
-const hasTravelled = (wakeTimes) => {
+const hasTimeZoneChange = (wakeTimes) => {
     const offsetsMin = wakeTimes.map(getRecordedOffsetMin);
 
     return Math.max(...offsetsMin) - Math.min(...offsetsMin) > MAX_OFFSET_CHANGE_MIN;
@@ -48,7 +48,7 @@ export const detectWakeDrift = (nights, today, activePlan) => {
     if (countDaysBetween(sleepDays[0].date, today) > MAX_AGE_DAY_COUNT) return null;
 
     const wakeTimes = sleepDays.map((day) => day.wakeTime);
-    if (hasTravelled(wakeTimes)) return null;
+    if (hasTimeZoneChange(wakeTimes)) return null;
 
     const recent = calculateRecordedTimeStatistics(wakeTimes.slice(0, SAMPLE_DAY_COUNT));
     const previous = calculateRecordedTimeStatistics(wakeTimes.slice(SAMPLE_DAY_COUNT));
@@ -68,5 +68,8 @@ export const canShowDriftHint = ({ driftHintShownDate, isDriftHintDismissed }, t
     if (driftHintShownDate === null) return true;
     if (driftHintShownDate === today) return !isDriftHintDismissed;
 
-    return countDaysBetween(driftHintShownDate, today) >= HINT_INTERVAL_DAY_COUNT;
+    // A date recorded under a wrong device clock can be far in the future.
+    return (
+        Math.abs(countDaysBetween(driftHintShownDate, today)) >= HINT_INTERVAL_DAY_COUNT
+    );
 };

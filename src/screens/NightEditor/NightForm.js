@@ -1,13 +1,11 @@
 import { useEffect, useRef } from "react";
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
 
 import Button from "@/components/Button";
 import Columns from "@/components/layout/Columns";
 import Screen from "@/components/layout/Screen";
 import { useLayout } from "@/hooks/useLayout";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { selectDeviceDate } from "@/state/reducers/clockReducer";
 import { SPACING } from "@/theme/metrics";
 
 import AwakeningsCard from "./AwakeningsCard";
@@ -21,9 +19,16 @@ import { TIME_FIELDS } from "./timeFields";
 import { useNightForm } from "./useNightForm";
 
 const NightForm = ({ storedNight, initialDraft }) => {
-    const { draft, night, error, updateDraft, setTimeToNow, submitSave, submitDelete } =
-        useNightForm(storedNight, initialDraft);
-    const today = useSelector(selectDeviceDate);
+    const {
+        draft,
+        night,
+        error,
+        updateDraft,
+        canSetTimeToNow,
+        setTimeToNow,
+        submitSave,
+        submitDelete
+    } = useNightForm(storedNight, initialDraft);
     const { isLargeText, isWide } = useLayout();
     const animated = !useReducedMotion();
     const scrollRef = useRef(null);
@@ -69,7 +74,7 @@ const NightForm = ({ storedNight, initialDraft }) => {
                         field={field}
                         isoDateTime={night[field]}
                         onChange={(clockTime) => updateDraft({ [field]: clockTime })}
-                        onNow={draft.date >= today ? () => setTimeToNow(field) : null}
+                        onNow={canSetTimeToNow(field) ? () => setTimeToNow(field) : null}
                         style={!isLargeText && styles.fill}
                     />
                 ))}

@@ -6,7 +6,11 @@ import { createNowChanges, resolveDraft } from "@/domain/sleep/nightDraft";
 import { useDeleteNight } from "@/hooks/useDeleteNight";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useGuardedDispatch } from "@/hooks/useGuardedDispatch";
-import { selectCurrentTime, selectDeviceTimeZone } from "@/state/reducers/clockReducer";
+import {
+    selectCurrentTime,
+    selectDeviceDate,
+    selectDeviceTimeZone
+} from "@/state/reducers/clockReducer";
 import { saveNight } from "@/state/reducers/nightsReducer";
 
 /**
@@ -16,6 +20,7 @@ import { saveNight } from "@/state/reducers/nightsReducer";
 export const useNightForm = (storedNight, initialDraft) => {
     const store = useStore();
     const deviceTimeZone = useSelector(selectDeviceTimeZone);
+    const today = useSelector(selectDeviceDate);
     const guardedDispatch = useGuardedDispatch();
     const deleteNight = useDeleteNight();
     const [draft, setDraft] = useState(initialDraft);
@@ -26,6 +31,10 @@ export const useNightForm = (storedNight, initialDraft) => {
     const error = nightFieldsSchema.safeParse(night).error?.issues[0].message;
 
     const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
+
+    // An evening bedtime would move a finished night to tomorrow, and so remove it from today.
+    const canSetTimeToNow = (field) =>
+        draft.date >= today && !(field === "bedtime" && storedNight?.wakeTime);
 
     const setTimeToNow = (field) =>
         updateDraft(
@@ -50,6 +59,7 @@ export const useNightForm = (storedNight, initialDraft) => {
         night,
         error,
         updateDraft,
+        canSetTimeToNow,
         setTimeToNow,
         submitSave: () =>
             submitOnce(() =>

@@ -15,7 +15,8 @@ describe("calculatePlannedSleep", () => {
     test.each([
         ["the baseline when it is longer", 460, 460],
         ["the current average when it is longer", 400, 420],
-        ["the current average without a baseline", null, 420]
+        ["the current average without a baseline", null, 420],
+        ["20 h for a longer baseline", 1e300, 1200]
     ])("uses %s", (_, baselineDurationMin, durationMin) => {
         const plan = createSamplePlan(TODAY, { baselineDurationMin });
 

@@ -76,6 +76,12 @@ describe("calculateWakeAfterSunriseMin", () => {
         expect(calculateWakeAfterSunriseMin(night, BERLIN)).toBe(expectedMin);
     });
 
+    test("uses the night's date when wakeTime records another", () => {
+        const night = { date: "2027-06-21", wakeTime: "2027-04-04T07:00:41+02:00" };
+
+        expect(calculateWakeAfterSunriseMin(night, BERLIN)).toBe(137);
+    });
+
     test("returns null without a sunrise", () => {
         const night = createWake("2027-06-21", "07:00");
 

@@ -82,6 +82,17 @@ describe("waking against sunrise", () => {
         expect(calculateJuneSunrise("07:00").sunUpMin).toBeCloseTo(873, 0);
     });
 
+    test("uses each night's date when wakeTime records another", () => {
+        const nights = createDailyNights("2027-06-22", THREE_WAKE_TIMES).map((night) => ({
+            ...night,
+            wakeTime: "2027-04-04T07:00:00+02:00"
+        }));
+
+        const { sunrise } = calculateReport(nights, { today: "2027-06-22" });
+
+        expect(sunrise.afterSunriseMin).toBe(137);
+    });
+
     test("is null during polar day", () => {
         expect(calculateJuneSunrise("07:00", [LONGYEARBYEN])).toBeNull();
     });

@@ -123,7 +123,9 @@ describe("canShowDriftHint", () => {
         ["was dismissed today", TODAY, true, false],
         ["was shown yesterday", "2027-04-13", false, false],
         ["was shown 6 days ago", "2027-04-08", false, false],
-        ["was dismissed 7 days ago", "2027-04-07", true, true]
+        ["was dismissed 7 days ago", "2027-04-07", true, true],
+        ["was shown tomorrow, across the date line", "2027-04-15", false, false],
+        ["was shown under a clock set years ahead", "2031-01-01", true, true]
     ])(
         "decides for a hint that %s",
         (_, driftHintShownDate, isDriftHintDismissed, expected) => {

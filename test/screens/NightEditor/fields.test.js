@@ -84,6 +84,12 @@ describe("fields", () => {
         expect(screen.queryByRole("button", { name: /to now$/ })).toBeNull();
     });
 
+    test("hides the bedtime's Now for a stored night that has ended", async () => {
+        await openEditor(NIGHT, { now: "2027-04-13T23:10:00+02:00" });
+
+        expect(screen.queryByRole("button", { name: "Set bedtime to now" })).toBeNull();
+    });
+
     test("shows a skipped time as it will be stored", async () => {
         await renderApp({ url: "/night?date=2027-03-28" });
 
@@ -158,7 +164,7 @@ describe("bar", () => {
         await openEditor(NIGHT);
 
         fireEvent(
-            screen.getByRole("slider", { name: "Wake time" }),
+            screen.getByRole("adjustable", { name: "Wake time" }),
             "accessibilityAction",
             {
                 nativeEvent: { actionName: "decrement" }

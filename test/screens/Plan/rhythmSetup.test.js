@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { readUserData } from "@/database/queries";
 
@@ -106,6 +106,18 @@ describe("setup", () => {
         await pressButton("Start plan");
 
         expect(screen.getByText("Starts in 3 days · wake at")).toBeOnTheScreen();
+    });
+
+    test("shows no error after a double tap on Start", async () => {
+        await renderSetup();
+        const button = screen.getByRole("button", { name: "Start plan" });
+
+        await act(async () => {
+            fireEvent.press(button);
+            fireEvent.press(button);
+        });
+
+        expect(screen.queryByText(/could not be saved/)).toBeNull();
     });
 
     test("shows a message and keeps the input when the write fails", async () => {

@@ -7,6 +7,7 @@ import ListRow from "@/components/ListRow";
 import PickerDialog from "@/components/PickerDialog";
 import Text from "@/components/Text";
 import { DAYS_PER_STEP_RANGE, STEP_RANGE_MIN } from "@/domain/schemas/planSchema";
+import { MAX_DATE } from "@/domain/time/supportedDates";
 import { useLayout } from "@/hooks/useLayout";
 import { selectDeviceDate } from "@/state/reducers/clockReducer";
 import { selectRecentWakeTime } from "@/state/selectors/rhythmSelectors";
@@ -83,6 +84,7 @@ const PlanForm = ({ fields, errorMessage, onChange }) => {
                     title="Start date"
                     value={fields.startDate}
                     minimumDate={today}
+                    maximumDate={MAX_DATE}
                     onConfirm={(startDate) => onChange({ startDate })}
                     onClose={() => setIsDatePickerOpen(false)}
                 />

@@ -21,9 +21,9 @@ const HEROES = {
 
 const PlanOverview = ({ overview, onNewPlanPress }) => {
     const today = useSelector(selectDeviceDate);
-    const { scheduledPlan, status, observedWakes, latestWake, isBehind } = overview;
+    const { scheduledPlan, status, observedWakes, latestWake, isCompleted, isBehind } =
+        overview;
     const Hero = HEROES[status];
-    const isCompleted = status === "reached" || status === "finished";
 
     return (
         <Columns

@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 
 import Button from "@/components/Button";
 import Columns from "@/components/layout/Columns";
 import { planFieldsSchema } from "@/domain/schemas/planSchema";
 import { useGuardedDispatch } from "@/hooks/useGuardedDispatch";
 import { selectDeviceDate } from "@/state/reducers/clockReducer";
-import { startPlan } from "@/state/reducers/plansReducer";
+import { selectActivePlan, startPlan } from "@/state/reducers/plansReducer";
 import { selectSuggestedPlan } from "@/state/selectors/rhythmSelectors";
 
 import PlanChart from "./PlanChart";
@@ -15,6 +15,7 @@ import PlanPreview from "./PlanPreview";
 import StepSchedule from "./StepSchedule";
 
 const PlanSetup = ({ onCancel }) => {
+    const store = useStore();
     const guardedDispatch = useGuardedDispatch();
     const today = useSelector(selectDeviceDate);
     const suggestedPlan = useSelector(selectSuggestedPlan);
@@ -24,11 +25,15 @@ const PlanSetup = ({ onCancel }) => {
     const fields = { ...suggestedPlan, ...edits, startDate };
     const { data: plan, error } = planFieldsSchema.safeParse(fields);
 
-    const handleStartPress = () =>
+    const handleStartPress = () => {
+        // A second tap can arrive before the render that removes the button.
+        if (selectActivePlan(store.getState())) return;
+
         guardedDispatch(
             startPlan(plan),
             "Your plan could not be saved. Please try again."
         );
+    };
 
     return (
         <Columns

@@ -16,7 +16,7 @@ const RhythmPlanner = () => {
 
     if (!isPlus) return <LockedPlanner hasPlan={overview !== null} />;
     if (!overview) return <PlanSetup />;
-    if (overview.plan.id === replacedPlanId) {
+    if (overview.isCompleted && overview.plan.id === replacedPlanId) {
         return <PlanSetup onCancel={() => setReplacedPlanId(null)} />;
     }
     return (
