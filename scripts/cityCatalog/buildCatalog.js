@@ -1,25 +1,39 @@
 const path = require("node:path");
 
 const { bundleModule } = require("../bundleModule");
-const { getCountryName } = require("./countryNames");
+const { getCountryName, listCountryNames } = require("./countryNames");
 
-const { NAME_DELIMITER, normalizeSearchText } = require(
+const { NAME_DELIMITER, normalizeName, normalizeSearchText } = require(
     bundleModule(path.resolve(__dirname, "../../src/domain/places/searchText.js"))
 );
 
 const ALTERNATE_NAMES_MIN_POPULATION = 50_000;
-const ALL_SCRIPTS_MIN_POPULATION = 500_000;
+const ALL_SCRIPTS_MIN_POPULATION = 100_000;
+const AIRPORT_CODES_MIN_POPULATION = 500_000;
 
 // 0.001° of longitude moves a sun time by 0.24 s.
 const COORDINATE_FRACTION_DIGITS = 3;
 
-const COUNTRY_ALIASES = {
-    AE: "UAE",
-    CZ: "Czech Republic",
-    GB: "UK Great Britain",
-    NL: "Holland",
-    TR: "Turkey",
-    US: "USA of America"
+// Postal abbreviations, for the regions of Australia and Canada whose GeoNames code is a
+// number and whose name does not start with the abbreviation.
+const REGION_ABBREVIATIONS = {
+    Alberta: "AB",
+    "Australian Capital Territory": "ACT",
+    "British Columbia": "BC",
+    Manitoba: "MB",
+    "New Brunswick": "NB",
+    "New South Wales": "NSW",
+    "Newfoundland and Labrador": "NL",
+    "Northern Territory": "NT",
+    "Northwest Territories": "NT",
+    "Nova Scotia": "NS",
+    "Prince Edward Island": "PEI",
+    Quebec: "QC",
+    Queensland: "QLD",
+    Saskatchewan: "SK",
+    "South Australia": "SA",
+    "Western Australia": "WA",
+    Yukon: "YT"
 };
 
 // GeoNames writes machine transliterations in lower case, and airport codes in upper case.
@@ -27,44 +41,46 @@ const isTransliteration = (name) => /^[a-z]/.test(name);
 const isAirportCode = (name) => /^[A-Z]{3}$/.test(name);
 const isLatinScript = (name) => /^[a-z0-9 ]+$/.test(normalizeSearchText(name));
 
-const selectAlternateNames = ({ alternateNames, population, isCountryCapital }) => {
-    const names = alternateNames.filter((name) => !isTransliteration(name));
-
-    if (isCountryCapital || population >= ALL_SCRIPTS_MIN_POPULATION) return names;
-    if (population < ALTERNATE_NAMES_MIN_POPULATION) return [];
-    return names.filter((name) => isLatinScript(name) && !isAirportCode(name));
+const getMinPopulation = (alternateName) => {
+    if (isAirportCode(alternateName)) return AIRPORT_CODES_MIN_POPULATION;
+    return isLatinScript(alternateName)
+        ? ALTERNATE_NAMES_MIN_POPULATION
+        : ALL_SCRIPTS_MIN_POPULATION;
 };
 
-/** Returns "|name|other name|...|", normalized. */
-const buildSearchNames = (city) => {
-    const name = normalizeSearchText(city.name);
-    const otherNames = [...city.formerNames, ...selectAlternateNames(city)]
-        .map(normalizeSearchText)
-        .filter((otherName) => otherName !== "");
-    // An incomplete query such as "sain" is not abbreviated, so it needs the long spelling.
-    const unabbreviatedName = name.replace(/\bst /, "saint ");
-    const names = new Set([name, unabbreviatedName, ...otherNames]);
+const selectAlternateNames = ({ alternateNames, population, isCountryCapital }) =>
+    alternateNames
+        .filter((name) => !isTransliteration(name))
+        .filter((name) => isCountryCapital || population >= getMinPopulation(name));
 
-    return ["", ...names, ""].join(NAME_DELIMITER);
-};
+/** Returns "|name|other name|...|" for normalized names, without empty or repeated ones. */
+const joinNames = (names) =>
+    ["", ...new Set(names.filter((name) => name !== "")), ""].join(NAME_DELIMITER);
+
+const buildSearchNames = (city) =>
+    joinNames([
+        ...[city.name, ...city.formerNames, ...selectAlternateNames(city)].map(
+            normalizeName
+        ),
+        // An incomplete query such as "sank" is not expanded, so it needs the literal spelling.
+        normalizeSearchText(city.name)
+    ]);
 
 const buildArea = ({ region, regionCode, countryCode, timeZone }) => {
-    const country = getCountryName(countryCode);
+    const names = [region, ...listCountryNames(countryCode)];
     // Alphabetic region codes are in common use ("IL"); numeric ones are GeoNames' own.
-    const regionAbbreviation = /^[A-Z]+$/.test(regionCode) ? regionCode : "";
-    const searchTerms = [
-        region,
-        regionAbbreviation,
-        country,
-        countryCode,
-        COUNTRY_ALIASES[countryCode]
-    ];
+    const regionAbbreviation = /^[A-Z]+$/.test(regionCode)
+        ? regionCode
+        : REGION_ABBREVIATIONS[region];
 
     return {
         region,
-        country,
+        country: getCountryName(countryCode),
         timeZone,
-        searchText: normalizeSearchText(searchTerms.join(" "))
+        searchNames: joinNames(names.map(normalizeName)),
+        searchText: normalizeSearchText(
+            [...new Set(names), regionAbbreviation, countryCode].join(" ")
+        )
     };
 };
 

@@ -2,7 +2,8 @@
  * Returns the catalog that scripts/cityCatalog generates. Each of `names`, `searchNames`,
  * `lats`, `lngs`, `populations` and `areaIndexes` has one element per city, in descending
  * order of population. An element of `searchNames` is "|name|other name|...|", normalized.
- * `areaIndexes` points into `areas`, an array of { region, country, timeZone, searchText }.
+ * `areaIndexes` points into `areas`, an array of { region, country, timeZone, searchNames,
+ * searchText }, where searchText has every word and code that can restrict a query to the area.
  *
  * The require is inline so that the file is evaluated on the first search, not at launch.
  */

@@ -1,55 +1,52 @@
 import { getCity, loadCityCatalog } from "./cityCatalog";
-import { NAME_DELIMITER, createWordMatcher, normalizeSearchText } from "./searchText";
+import {
+    MATCH_WEIGHTS,
+    createApproximateMatcher,
+    createLiteralMatcher
+} from "./nameMatching";
+import {
+    NAME_DELIMITER,
+    createWordMatcher,
+    normalizeName,
+    normalizeSearchText
+} from "./searchText";
 
 const MAX_RESULT_COUNT = 20;
 
 // The longest region or country that a query without a comma can end in.
 const MAX_AREA_WORD_COUNT = 3;
 
-// A city's score is its population times the weight of its best match. "York" therefore
-// ranks York above New York, and "Ber" ranks Berlin above a small town called Ber.
-const MATCH_WEIGHTS = {
-    name: 100,
-    otherName: 2,
-    namePrefix: 1,
-    laterWordPrefix: 0.2,
-    otherNamePrefix: 0.002
+/**
+ * Returns per area the least weight of its cities, which is above 0 when name is that of its
+ * region or country, or null when areaText excludes it.
+ */
+const listAreaWeights = (areas, name, areaText) => {
+    const matchesArea = createWordMatcher(areaText);
+    const wholeName = NAME_DELIMITER + name + NAME_DELIMITER;
+
+    return areas.map(({ searchText, searchNames }) => {
+        if (!matchesArea(searchText)) return null;
+        return searchNames.includes(wholeName) ? MATCH_WEIGHTS.areaName : 0;
+    });
 };
 
-/** Returns a function from an element of catalog.searchNames to its weight, or to 0. */
-const createNameMatcher = (name) => {
-    const namePrefix = NAME_DELIMITER + name;
-    const wholeName = namePrefix + NAME_DELIMITER;
-    const laterWordPrefix = ` ${name}`;
-
-    return (searchNames) => {
-        if (searchNames.startsWith(wholeName)) return MATCH_WEIGHTS.name;
-        if (searchNames.includes(wholeName)) return MATCH_WEIGHTS.otherName;
-        if (searchNames.startsWith(namePrefix)) return MATCH_WEIGHTS.namePrefix;
-
-        const cityName = searchNames.slice(1, searchNames.indexOf(NAME_DELIMITER, 1));
-        if (cityName.includes(laterWordPrefix)) return MATCH_WEIGHTS.laterWordPrefix;
-        return searchNames.includes(namePrefix) ? MATCH_WEIGHTS.otherNamePrefix : 0;
-    };
-};
-
-/** Returns the best cities that match the normalized name in an area that matches `area`. */
-const findCities = (catalog, { name, area }) => {
+/** Returns the cities with the highest scores under one interpretation of a query. */
+const findCities = (catalog, { name, areaText, createMatcher }) => {
     const { areas, areaIndexes, searchNames, populations } = catalog;
-    const matchesArea = createWordMatcher(area);
-    const areaMatches = areas.map(({ searchText }) => matchesArea(searchText));
-    const getMatchWeight = createNameMatcher(name);
+    const areaWeights = listAreaWeights(areas, name, areaText);
+    const { requiredText, getWeight } = createMatcher(name);
     const matches = [];
     // A city needs more than minScore once the list is full.
     let minScore = -1;
 
     for (let index = 0; index < searchNames.length; index++) {
+        const areaWeight = areaWeights[areaIndexes[index]];
+        if (areaWeight === null) continue;
+        if (areaWeight === 0 && !searchNames[index].includes(requiredText)) continue;
         // Populations descend, so no later city can qualify either.
         if (MATCH_WEIGHTS.name * populations[index] <= minScore) break;
-        if (!areaMatches[areaIndexes[index]]) continue;
-        if (!searchNames[index].includes(name)) continue;
 
-        const weight = getMatchWeight(searchNames[index]);
+        const weight = Math.max(areaWeight, getWeight(searchNames[index]));
         const score = weight * populations[index];
         if (weight === 0 || score <= minScore) continue;
 
@@ -62,31 +59,34 @@ const findCities = (catalog, { name, area }) => {
 };
 
 /**
- * Returns the { name, area } readings of query in order of preference. A comma separates
- * the two. Without one, the whole query is a name, or else its last words are the area.
+ * Returns the { name, areaText, createMatcher } interpretations of query in order of
+ * preference: the text before a comma as a name, its last words as more of the area, and the
+ * text as a mistyped name.
  */
-const listQueryReadings = (query) => {
+const listInterpretations = (query) => {
     const [nameText, ...areaTexts] = query.split(",");
-    const name = normalizeSearchText(nameText);
-    if (name === "") return [];
+    const normalizedText = normalizeSearchText(nameText);
+    if (normalizedText === "") return [];
 
-    const words = name.split(" ");
-    const readingCount = Math.min(words.length, MAX_AREA_WORD_COUNT + 1);
-
-    return Array.from({ length: readingCount }, (_, areaWordCount) => {
+    const words = normalizedText.split(" ");
+    const literalCount = Math.min(words.length, MAX_AREA_WORD_COUNT + 1);
+    const literals = Array.from({ length: literalCount }, (_, areaWordCount) => {
         const nameWordCount = words.length - areaWordCount;
 
         return {
-            name: words.slice(0, nameWordCount).join(" "),
-            area: [...words.slice(nameWordCount), ...areaTexts].join(" ")
+            name: normalizeName(words.slice(0, nameWordCount).join(" ")),
+            areaText: [...words.slice(nameWordCount), ...areaTexts].join(" "),
+            createMatcher: createLiteralMatcher
         };
     });
+
+    return [...literals, { ...literals[0], createMatcher: createApproximateMatcher }];
 };
 
 /** Returns up to 20 { name, region, country, lat, lng, timeZone }, best match first. */
 export const searchCities = (query) => {
-    for (const reading of listQueryReadings(query)) {
-        const cities = findCities(loadCityCatalog(), reading);
+    for (const interpretation of listInterpretations(query)) {
+        const cities = findCities(loadCityCatalog(), interpretation);
         if (cities.length > 0) return cities;
     }
     return [];

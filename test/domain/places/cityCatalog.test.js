@@ -1,5 +1,5 @@
 import { loadCityCatalog } from "@/domain/places/cityCatalog";
-import { normalizeSearchText } from "@/domain/places/searchText";
+import { normalizeName } from "@/domain/places/searchText";
 import { searchTimeZones } from "@/domain/places/timeZoneSearch";
 
 const catalog = loadCityCatalog();
@@ -27,7 +27,7 @@ test("orders the cities by descending population", () => {
 test("was generated with the current normalization", () => {
     const outdatedNames = catalog.names.filter(
         (name, index) =>
-            !catalog.searchNames[index].startsWith(`|${normalizeSearchText(name)}|`)
+            !catalog.searchNames[index].startsWith(`|${normalizeName(name)}|`)
     );
 
     expect(outdatedNames).toEqual([]);

@@ -35,7 +35,9 @@ test.each([
     ["New York", "New York City"],
     ["Saint Louis, US", "St. Louis"],
     ["Москва", "Moscow"],
-    ["東京", "Tokyo"]
+    ["Тверь", "Tver"],
+    ["東京", "Tokyo"],
+    ["NYC", "New York City"]
 ])("finds %p under its other name %p", (query, expectedName) => {
     expect(searchCities(query)[0].name).toBe(expectedName);
 });
@@ -56,9 +58,58 @@ test.each([
     ["Paris Texas", "Texas"],
     ["London, Canada", "Ontario"],
     ["Washington, D.C.", "District of Columbia"],
+    ["Washington DC", "District of Columbia"],
+    ["Kansas City MO", "Missouri"],
+    ["Billings, MT, USA", "Montana"],
+    ["Vancouver BC", "British Columbia"],
+    ["Perth WA", "Western Australia"],
+    ["Bremen Deutschland", "Bremen"],
     ["Newcastle New South Wales", "New South Wales"]
 ])("restricts %p to its region or country", (query, expectedRegion) => {
     expect(searchCities(query)[0].region).toBe(expectedRegion);
+});
+
+test.each([
+    ["St. Petersburg", "Saint Petersburg"],
+    ["Ft Worth", "Fort Worth"],
+    ["Mt. Isa", "Mount Isa"],
+    ["St Pölten", "Sankt Pölten"]
+])("expands the abbreviation in %p or %p", (query, expectedName) => {
+    expect(searchCities(query)[0].name).toBe(expectedName);
+});
+
+test.each([
+    ["Germany", "Berlin"],
+    ["Norge", "Oslo"],
+    ["New Zealand", "Auckland"],
+    ["USA", "New York City"],
+    ["Texas", "Houston"]
+])("lists the largest city of %p first", (query, expectedName) => {
+    expect(searchCities(query)[0].name).toBe(expectedName);
+});
+
+test.each([
+    ["NewYork", "New York City"],
+    ["Riodejaneiro", "Rio de Janeiro"],
+    ["Losangeles, Chile", "Los Ángeles"],
+    ["San Fran cisco", "San Francisco"]
+])("ignores the misplaced spaces of %p", (query, expectedName) => {
+    expect(searchCities(query)[0].name).toBe(expectedName);
+});
+
+test.each([
+    ["Berln", "Berlin"],
+    ["Liverpoool", "Liverpool"],
+    ["Philidelphia", "Philadelphia"],
+    ["Amsterdma", "Amsterdam"]
+])("corrects the one wrong letter of %p", (query, expectedName) => {
+    expect(searchCities(query)[0].name).toBe(expectedName);
+});
+
+test("adds no corrections to a name that matches", () => {
+    const names = searchCities("Homburg").map(({ name }) => name);
+
+    expect(names).not.toContain("Hamburg");
 });
 
 test("ranks the larger of two cities with one name first", () => {
