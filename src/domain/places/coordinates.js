@@ -13,6 +13,9 @@ const MAGNITUDE_PATTERN = new RegExp(
     `^${DECIMAL}(?:\\s*[°º](?:\\s*${DECIMAL}\\s*['′’](?:\\s*${DECIMAL}\\s*["″”])?)?)?$`
 );
 
+// A comma is a decimal mark unless a space or a number with a decimal point follows it.
+const PAIR_SEPARATOR = /,\s+|,(?=-?\d+\.\d)/;
+
 /** Returns the signs and hemisphere letters at the ends of text, and the text between. */
 const splitSigns = (text) => ({
     signs: text.trim().toUpperCase().match(SIGN_PATTERN) ?? [],
@@ -57,4 +60,16 @@ export const parseCoordinate = (text, axis) => {
     if (signs.every((sign) => listNegativeSigns(axis).includes(sign)))
         return 0 - magnitude;
     return null;
+};
+
+/** Returns the { lat, lng } texts of a pair as maps apps copy it, "52.52, 13.405", or null. */
+export const splitCoordinatePair = (text) => {
+    const [lat, lng, ...extraParts] = text.trim().split(PAIR_SEPARATOR);
+    const isPair =
+        lng !== undefined &&
+        extraParts.length === 0 &&
+        parseCoordinate(lat, "lat") !== null &&
+        parseCoordinate(lng, "lng") !== null;
+
+    return isPair ? { lat, lng } : null;
 };

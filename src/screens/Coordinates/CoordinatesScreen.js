@@ -98,7 +98,7 @@ const CoordinatesScreen = () => {
                         <Notice
                             icon="map-outline"
                             title="Finding your coordinates"
-                            message="Touch and hold the spot in a maps app. Two decimals are enough for sun times within a few seconds."
+                            message="Touch and hold the spot in a maps app, then paste both numbers into Latitude. Two decimals are enough."
                         />
                     )
                 }

@@ -1,19 +1,17 @@
 import { useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
+import FieldFrame from "@/components/FieldFrame";
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
 import Touchable from "@/components/Touchable";
-import { useTheme } from "@/hooks/useTheme";
-import { BUTTON_HEIGHT, RADIUS, SPACING } from "@/theme/metrics";
+import { BUTTON_HEIGHT, SPACING } from "@/theme/metrics";
 import { FONTS } from "@/theme/typography";
 import { formatTimeZoneName } from "@/utils/formatTime";
 
 import TimeZonePicker from "./TimeZonePicker";
 
-/** Looks like a TextField, and opens the list of zones. */
 const TimeZoneField = ({ value, error, onChangeText }) => {
-    const theme = useTheme();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
 
     const openPicker = () => {
@@ -27,36 +25,17 @@ const TimeZoneField = ({ value, error, onChangeText }) => {
     };
 
     return (
-        <View style={styles.field}>
-            <Text variant="label" color="textSecondary" style={styles.caption}>
-                Time zone
-            </Text>
+        <FieldFrame label="Time zone" error={error}>
             <Touchable
                 aria-label={`Time zone, ${formatTimeZoneName(value)}`}
                 onPress={openPicker}
-                style={[
-                    styles.button,
-                    {
-                        backgroundColor: theme.surface,
-                        borderColor: error ? theme.danger : theme.border
-                    }
-                ]}
+                style={styles.button}
             >
                 <Text variant="heading" style={styles.value}>
                     {formatTimeZoneName(value)}
                 </Text>
                 <Icon name="chevron-down" size={16} color="textSecondary" />
             </Touchable>
-            {error && (
-                <Text
-                    role="alert"
-                    variant="caption"
-                    color="danger"
-                    style={styles.caption}
-                >
-                    {error}
-                </Text>
-            )}
             {isPickerOpen && (
                 <TimeZonePicker
                     selectedTimeZone={value}
@@ -64,22 +43,19 @@ const TimeZoneField = ({ value, error, onChangeText }) => {
                     onClose={() => setIsPickerOpen(false)}
                 />
             )}
-        </View>
+        </FieldFrame>
     );
 };
 
 const styles = StyleSheet.create({
-    field: { gap: SPACING.xs },
-    caption: { paddingHorizontal: SPACING.xs },
     button: {
+        flex: 1,
         flexDirection: "row",
         alignItems: "center",
         gap: SPACING.sm,
-        minHeight: BUTTON_HEIGHT + 2,
+        minHeight: BUTTON_HEIGHT,
         paddingHorizontal: SPACING.lg,
-        paddingVertical: SPACING.sm,
-        borderWidth: 1,
-        borderRadius: RADIUS.md
+        paddingVertical: SPACING.sm
     },
     value: { flex: 1, fontFamily: FONTS.regular }
 });

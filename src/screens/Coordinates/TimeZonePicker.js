@@ -22,23 +22,18 @@ const TimeZonePicker = ({ selectedTimeZone, onSelect, onClose }) => {
     const isReducedMotion = useReducedMotion();
     const [query, setQuery] = useState("");
     const deferredQuery = useDeferredValue(query);
-    const zones = useMemo(() => {
-        const matches = searchTimeZones(deferredQuery);
-        const isSelected = ({ name }) => name === selectedTimeZone;
+    const zones = useMemo(
+        () => searchTimeZones(deferredQuery, selectedTimeZone),
+        [deferredQuery, selectedTimeZone]
+    );
 
-        return [
-            ...matches.filter(isSelected),
-            ...matches.filter((zone) => !isSelected(zone))
-        ];
-    }, [deferredQuery, selectedTimeZone]);
-
-    const renderZone = ({ item: { name, description } }) => (
+    const renderZone = ({ item: { name, description, isSelected } }) => (
         <ListRow
             role="radio"
-            aria-checked={name === selectedTimeZone}
+            aria-checked={isSelected}
             title={formatTimeZoneName(name)}
             subtitle={description}
-            accessoryIcon={name === selectedTimeZone ? "checkmark-circle" : null}
+            accessoryIcon={isSelected ? "checkmark-circle" : null}
             onPress={() => onSelect(name)}
         />
     );

@@ -1,10 +1,13 @@
 import { useMemo, useState } from "react";
 import { z } from "zod";
 
-import { applyCoordinateSign } from "@/domain/places/coordinates";
+import { applyCoordinateSign, splitCoordinatePair } from "@/domain/places/coordinates";
 import { locationFormSchema, placeFormSchema } from "@/domain/schemas/placeSchema";
 
-const toCoordinateText = (degrees) => applyCoordinateSign(String(degrees), degrees < 0);
+const COORDINATE_FIELDS = ["lat", "lng"];
+
+const formatCoordinateText = (degrees) =>
+    applyCoordinateSign(String(degrees), degrees < 0);
 
 /**
  * Holds the text of { name, lat, lng, timeZone }. `location` is the parsed
@@ -24,10 +27,21 @@ export const usePlaceForm = (defaultValues) => {
         [lat, lng, timeZone]
     );
 
+    const changeField = (field, text) => {
+        // A pair that is typed key by key would be split after its first longitude digit.
+        const isPaste = Math.abs(text.length - values[field].length) !== 1;
+        const pair =
+            isPaste && COORDINATE_FIELDS.includes(field)
+                ? splitCoordinatePair(text)
+                : null;
+
+        setValues((current) => ({ ...current, [field]: text, ...pair }));
+    };
+
     const getFieldProps = (field) => ({
         value: values[field],
         error: checkedFields.includes(field) ? fieldErrors[field]?.[0] : undefined,
-        onChangeText: (text) => setValues((current) => ({ ...current, [field]: text })),
+        onChangeText: (text) => changeField(field, text),
         onBlur: () => {
             if (values[field] !== "") setCheckedFields((current) => [...current, field]);
         }
@@ -36,8 +50,8 @@ export const usePlaceForm = (defaultValues) => {
     const fillFromCity = (city) =>
         setValues({
             name: city.name,
-            lat: toCoordinateText(city.lat),
-            lng: toCoordinateText(city.lng),
+            lat: formatCoordinateText(city.lat),
+            lng: formatCoordinateText(city.lng),
             timeZone: city.timeZone
         });
 

@@ -1,7 +1,8 @@
 import {
     applyCoordinateSign,
     isNegativeCoordinate,
-    parseCoordinate
+    parseCoordinate,
+    splitCoordinatePair
 } from "@/domain/places/coordinates";
 
 test.each([
@@ -58,3 +59,18 @@ test.each([
 test("treats a minus sign without digits as negative", () => {
     expect(isNegativeCoordinate("−", "lng")).toBe(true);
 });
+
+test.each([
+    ["52.52, 13.405", { lat: "52.52", lng: "13.405" }],
+    ["-33.87,-70.65", { lat: "-33.87", lng: "-70.65" }],
+    ["52,52° N, 13,40° E", { lat: "52,52° N", lng: "13,40° E" }]
+])("splits the pair %p", (text, expectedPair) => {
+    expect(splitCoordinatePair(text)).toEqual(expectedPair);
+});
+
+test.each(["52,52", "52, ", "1, 2, 3", "13.4 E, 52.5 N"])(
+    "finds no pair in %p",
+    (text) => {
+        expect(splitCoordinatePair(text)).toBeNull();
+    }
+);

@@ -25,3 +25,14 @@ test("lists only zones that the engine knows by name or by alias", () => {
 
     expect(unknownZones).toEqual([]);
 });
+
+test.each([
+    ["Europe/Oslo", "Europe/Oslo"],
+    ["Asia/Calcutta", "Asia/Kolkata"],
+    ["America/Denver", "America/Denver"]
+])("lists the selected zone %s first, as %s", (selectedTimeZone, expectedName) => {
+    expect(searchTimeZones("", selectedTimeZone)[0]).toMatchObject({
+        name: expectedName,
+        isSelected: true
+    });
+});

@@ -30,6 +30,24 @@ test("makes a coordinate negative without a minus key", async () => {
     expect(readUserData(database).places).toMatchObject([{ lat: 38.72, lng: -9.13 }]);
 });
 
+test("fills both coordinates from a pasted pair", async () => {
+    await renderForm("Cabin");
+
+    await enterText("Latitude", "38.72, -9.13");
+
+    expect(screen.getByLabelText("Latitude")).toHaveDisplayValue("38.72");
+    expect(screen.getByLabelText("Longitude")).toHaveDisplayValue("-9.13");
+});
+
+test("does not split a pair while it is being typed", async () => {
+    await renderForm("Cabin");
+
+    await enterText("Latitude", "52.52, ");
+    await enterText("Latitude", "52.52, 1");
+
+    expect(screen.getByLabelText("Longitude")).toHaveDisplayValue("");
+});
+
 test("does not save an empty coordinate as 0", async () => {
     const { database } = await renderForm("Cabin");
 
