@@ -1,4 +1,4 @@
-import { LONGYEARBYEN, QUITO, SYDNEY } from "../../../dev/samplePlaces";
+import { BERLIN, LONGYEARBYEN, QUITO, SYDNEY } from "../../../dev/samplePlaces";
 
 const ENABLED = { enabled: true, leadMin: 30 };
 const ALL_DAILY_REMINDERS = {
@@ -23,6 +23,18 @@ const PLACE_VARIANTS = {
     },
     quito: { now: "2027-09-10T09:40:00-05:00", data: { places: [QUITO] } },
     sydney: { now: "2027-06-10T12:15:00+10:00", data: { places: [SYDNEY] } },
+    "long-name": {
+        data: {
+            places: [
+                {
+                    ...BERLIN,
+                    name: "The old lighthouse keeper's cottage at the end of the causeway",
+                    timeZone: "America/North_Dakota/New_Salem",
+                    lng: -101.4
+                }
+            ]
+        }
+    },
     "no-place": {}
 };
 

@@ -2,16 +2,16 @@ import { router } from "expo-router";
 import { useSelector } from "react-redux";
 
 import ListRow from "@/components/ListRow";
-import { usePlusGate } from "@/hooks/usePlusGate";
+import { selectIsPlus } from "@/state/reducers/entitlementReducer";
 import { selectActivePlan } from "@/state/reducers/plansReducer";
 import { selectDailyReminders } from "@/state/reducers/remindersReducer";
 
 import DailyReminderRow from "./DailyReminderRow";
 import { DAILY_REMINDER_LABELS } from "./dailyReminderLabels";
 
-/** Leads to Upgrade or to the planner until there is a plan to follow. */
+/** Links to the rhythm planner until there is an active plan. */
 const BedtimeReminderRow = ({ status }) => {
-    const { isPlus, requirePlus } = usePlusGate();
+    const isPlus = useSelector(selectIsPlus);
     const plan = useSelector(selectActivePlan);
     const { enabled } = useSelector(selectDailyReminders).bedtime;
 
@@ -25,11 +25,8 @@ const BedtimeReminderRow = ({ status }) => {
     return (
         <ListRow
             {...DAILY_REMINDER_LABELS.bedtime}
-            subtitle="Follows an active rhythm plan"
-            isLocked={!isPlus}
-            onPress={() =>
-                requirePlus("rhythm", () => router.navigate("/plan?view=rhythm"))
-            }
+            subtitle="Follows your plan in the rhythm planner"
+            onPress={() => router.dismissTo("/plan?view=rhythm")}
         />
     );
 };

@@ -4,6 +4,7 @@ import NoPlaceState from "@/components/NoPlaceState";
 import Columns from "@/components/layout/Columns";
 import Screen from "@/components/layout/Screen";
 import StackHeader from "@/components/layout/StackHeader";
+import { useLayout } from "@/hooks/useLayout";
 import { selectSelectedPlace } from "@/state/reducers/placesReducer";
 import { selectDailyReminders } from "@/state/reducers/remindersReducer";
 
@@ -12,6 +13,7 @@ import EventList from "./EventList";
 import NextEventHero from "./NextEventHero";
 
 const EventsScreen = () => {
+    const { isWide } = useLayout();
     const place = useSelector(selectSelectedPlace);
     const dailyReminders = useSelector(selectDailyReminders);
     const header = <StackHeader title="Events" detail={place?.name} />;
@@ -28,16 +30,24 @@ const EventsScreen = () => {
         );
     }
 
+    const dailyReminderList = <DailyReminderList kinds={Object.keys(dailyReminders)} />;
+
+    // In one column, the events come directly after their countdown.
     return (
         <Screen hasColumns header={header}>
             <Columns
                 left={
                     <>
                         <NextEventHero />
-                        <DailyReminderList kinds={Object.keys(dailyReminders)} />
+                        {isWide && dailyReminderList}
                     </>
                 }
-                right={<EventList timeZone={place.timeZone} />}
+                right={
+                    <>
+                        <EventList timeZone={place.timeZone} />
+                        {!isWide && dailyReminderList}
+                    </>
+                }
             />
         </Screen>
     );

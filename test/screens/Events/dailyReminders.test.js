@@ -91,20 +91,25 @@ describe("bedtime", () => {
         });
     });
 
-    test("opens Upgrade for a free user", async () => {
-        const { getPathname } = await renderEvents();
+    test.each([true, false])(
+        "opens the planner without a plan when isPlus is %p",
+        async (isPlus) => {
+            const { getPathname } = await renderEvents({ isPlus });
+
+            await pressButton(/^Bedtime/);
+
+            expect(getPathname()).toBe("/plan");
+        }
+    );
+
+    test("closes Events when it opens the planner", async () => {
+        await renderEvents();
 
         await pressButton(/^Bedtime/);
 
-        expect(getPathname()).toBe("/upgrade");
-    });
-
-    test("opens the planner when there is no active plan", async () => {
-        const { getPathname } = await renderEvents({ isPlus: true });
-
-        await pressButton(/^Bedtime/);
-
-        expect(getPathname()).toBe("/plan");
+        expect(
+            screen.queryByText("Daily reminders", { includeHiddenElements: true })
+        ).toBeNull();
     });
 
     test("pauses without Plus", async () => {
