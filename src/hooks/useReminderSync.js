@@ -20,6 +20,7 @@ export const useReminderSync = () => {
     const inputs = useSelector(selectReminderInputs);
     const lastRunRef = useRef(Promise.resolve());
     const isRunWaitingRef = useRef(false);
+    const hasSucceededRef = useRef(false);
 
     const enqueueRun = useCallback(() => {
         const handlePermissionLost = () =>
@@ -34,10 +35,14 @@ export const useReminderSync = () => {
         isRunWaitingRef.current = true;
 
         // guardedDispatch never rejects, so a failure does not break the chain.
-        lastRunRef.current = lastRunRef.current.then(() => {
+        lastRunRef.current = lastRunRef.current.then(async () => {
             isRunWaitingRef.current = false;
-            return guardedDispatch(
-                reconcileReminders(handlePermissionLost),
+            hasSucceededRef.current = await guardedDispatch(
+                reconcileReminders({
+                    onPermissionLost: handlePermissionLost,
+                    // A force stop on Android clears the alarms but not the pending list.
+                    shouldRescheduleAll: !hasSucceededRef.current
+                }),
                 FAILURE_MESSAGE
             );
         });

@@ -64,9 +64,10 @@ const saveNotificationIds = (notifications) => (dispatch, getState) => {
 /**
  * Makes the system's pending notifications match the stored reminders. Without permission
  * it turns every reminder off and calls onPermissionLost. Runs must not overlap.
+ * shouldRescheduleAll also schedules the notifications that the system lists as pending.
  */
 export const reconcileReminders =
-    (onPermissionLost) =>
+    ({ onPermissionLost, shouldRescheduleAll = false }) =>
     async (dispatch, getState, { notifier }) => {
         dispatch(deleteExpiredReminders());
 
@@ -83,6 +84,7 @@ export const reconcileReminders =
         const { expected, missing, obsoleteIds } = calculateNotificationChanges({
             ...listNotifications(selectReminderInputs(getState()), now),
             scheduledIds,
+            shouldRescheduleAll,
             now
         });
 

@@ -30,28 +30,48 @@ const renderReminderSync = async (data, storeOptions) => {
     const showToast = jest.fn();
 
     await store.dispatch(refreshEntitlement());
-    renderHook(useReminderSync, {
-        wrapper: ({ children }) => (
-            <ServicesContext value={services}>
-                <Provider store={store}>
-                    <SetToastContext value={showToast}>{children}</SetToastContext>
-                </Provider>
-            </ServicesContext>
-        )
-    });
-    await advanceTime(0);
+
+    const wrapper = ({ children }) => (
+        <ServicesContext value={services}>
+            <Provider store={store}>
+                <SetToastContext value={showToast}>{children}</SetToastContext>
+            </Provider>
+        </ServicesContext>
+    );
+    const mountHook = async () => {
+        renderHook(useReminderSync, { wrapper });
+        await advanceTime(0);
+    };
+    await mountHook();
 
     const dispatchAction = async (action) => {
         await act(async () => store.dispatch(action));
         await advanceTime(0);
     };
-    return { notifier: services.notifier, database, showToast, dispatchAction };
+    return {
+        notifier: services.notifier,
+        database,
+        showToast,
+        dispatchAction,
+        mountHook
+    };
 };
 
 const getFirstContent = (notifier) => [...notifier.pending.values()][0].content;
 
 test("schedules stored reminders at launch", async () => {
     const { notifier } = await renderReminderSync({ reminders: [createReminder()] });
+
+    expect(notifier.schedule).toHaveBeenCalledTimes(1);
+});
+
+test("schedules a listed notification again at launch, as after a force stop", async () => {
+    const { notifier, mountHook } = await renderReminderSync({
+        reminders: [createReminder()]
+    });
+    notifier.schedule.mockClear();
+
+    await mountHook();
 
     expect(notifier.schedule).toHaveBeenCalledTimes(1);
 });

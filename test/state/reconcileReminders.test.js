@@ -20,7 +20,8 @@ const createReminderStore = async ({ data, ...options } = {}) => {
         database,
         notifier: services.notifier,
         onPermissionLost,
-        runReconciliation: () => store.dispatch(reconcileReminders(onPermissionLost))
+        runReconciliation: (options) =>
+            store.dispatch(reconcileReminders({ onPermissionLost, ...options }))
     };
 };
 
@@ -197,6 +198,17 @@ describe("pending notifications", () => {
         await runReconciliation();
 
         expect(notifier.pending.size).toBe(1);
+    });
+
+    test("does not reschedule an overdue notification with shouldRescheduleAll", async () => {
+        const { notifier, runReconciliation } = await createReminderStore();
+        await runReconciliation();
+        notifier.schedule.mockClear();
+
+        jest.setSystemTime(new Date("2027-06-20T09:05:00+02:00"));
+        await runReconciliation({ shouldRescheduleAll: true });
+
+        expect(notifier.schedule).not.toHaveBeenCalled();
     });
 
     test("cancels a notification that belongs to no reminder", async () => {

@@ -31,19 +31,22 @@ const sortByTime = (notifications) =>
 
 /**
  * Returns { expected, missing, obsoleteIds }: the notifications that should be pending,
- * each with its `id`, those of them to schedule, and the scheduledIds to cancel.
+ * each with its `id`, those of them to schedule, and the scheduledIds to cancel. With
+ * shouldRescheduleAll, `missing` also has the pending ones that are still in the future.
  */
 export const calculateNotificationChanges = ({
     eventNotifications,
     dailyNotifications,
     scheduledIds,
+    shouldRescheduleAll,
     now
 }) => {
     const isScheduled = ({ id }) => scheduledIds.includes(id);
+    const isSchedulable = ({ timestamp }) => timestamp > now + MIN_TRIGGER_DELAY_MS;
     const isDeliverable = (notification) =>
         isScheduled(notification)
             ? notification.timestamp > now - MAX_DELIVERY_DELAY_MS
-            : notification.timestamp > now + MIN_TRIGGER_DELAY_MS;
+            : isSchedulable(notification);
 
     const expected = [
         ...sortByTime(eventNotifications),
@@ -56,7 +59,9 @@ export const calculateNotificationChanges = ({
 
     return {
         expected,
-        missing: expected.filter((notification) => !isScheduled(notification)),
+        missing: expected
+            .filter(isSchedulable)
+            .filter((notification) => shouldRescheduleAll || !isScheduled(notification)),
         obsoleteIds: scheduledIds.filter((id) => !expectedIds.includes(id))
     };
 };
