@@ -1,8 +1,29 @@
-import { router, useFocusEffect } from "expo-router";
+import { router, useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useRef } from "react";
+import { Platform } from "react-native";
 import { useSelector } from "react-redux";
 
 import { selectIsPlus } from "@/state/reducers/entitlementReducer";
+
+/**
+ * Runs action once the modal above a newly focused screen has closed. On iOS, focus returns
+ * while the modal is still being dismissed, and UIKit then refuses to present a share sheet
+ * or a picker. Returns a function that cancels the wait, or undefined without a wait.
+ */
+const runAfterDismissal = (stackNavigation, action) => {
+    if (Platform.OS !== "ios") {
+        action();
+        return undefined;
+    }
+
+    const unsubscribe = stackNavigation.addListener("transitionEnd", ({ data }) => {
+        if (data.closing) return;
+
+        unsubscribe();
+        action();
+    });
+    return unsubscribe;
+};
 
 /**
  * Returns { isPlus, requirePlus }. requirePlus(feature, action?) runs action for a Plus
@@ -11,6 +32,8 @@ import { selectIsPlus } from "@/state/reducers/entitlementReducer";
  */
 export const usePlusGate = () => {
     const isPlus = useSelector(selectIsPlus);
+    // The root stack reports transitions to its own routes, of which a tab is not one.
+    const stackNavigation = useNavigation("/");
     const pendingActionRef = useRef(null);
 
     useFocusEffect(
@@ -18,8 +41,10 @@ export const usePlusGate = () => {
             const pendingAction = pendingActionRef.current;
 
             pendingActionRef.current = null;
-            if (isPlus) pendingAction?.();
-        }, [isPlus])
+            if (!isPlus || !pendingAction) return undefined;
+
+            return runAfterDismissal(stackNavigation, pendingAction);
+        }, [isPlus, stackNavigation])
     );
 
     const requirePlus = (feature, action) => {

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { createNight } from "../../../dev/sampleData";
+import { finishTransition, purchasePlus } from "../../support/purchasePlus";
 import { renderApp } from "../../support/renderApp";
 import { pressButton } from "../../support/userActions";
 
@@ -17,6 +19,28 @@ test("opens Upgrade and shares nothing for a free user", async () => {
 
     expect(getPathname()).toBe("/upgrade");
     expect(services.files.shareTextFile).not.toHaveBeenCalled();
+});
+
+test("shares the log once after the purchase that it led to", async () => {
+    const { services } = await renderSettings({ isPlus: false });
+    await pressButton(EXPORT_BUTTON_NAME);
+
+    await purchasePlus();
+    await finishTransition();
+
+    expect(services.files.shareTextFile).toHaveBeenCalledTimes(1);
+});
+
+test("delays the share sheet while Upgrade is closing, on iOS only", async () => {
+    const { services } = await renderSettings({ isPlus: false });
+    await pressButton(EXPORT_BUTTON_NAME);
+    await pressButton("Start 7 free days");
+
+    await pressButton("Continue");
+
+    expect(services.files.shareTextFile).toHaveBeenCalledTimes(
+        Platform.select({ ios: 0, android: 1 })
+    );
 });
 
 test("shares the log for a Plus user", async () => {

@@ -7,6 +7,7 @@ import {
     createFakeBilling,
     createLifetimeEntitlement
 } from "../../../dev/fakes/fakeBilling";
+import { purchasePlus } from "../../support/purchasePlus";
 import { renderApp } from "../../support/renderApp";
 import { pressButton, pressControl } from "../../support/userActions";
 
@@ -58,8 +59,7 @@ describe("a paid theme", () => {
         await renderSettings();
 
         await pressControl("radio", "Ocean, needs Plus");
-        await pressButton("Start 7 free days");
-        await pressButton("Continue");
+        await purchasePlus();
 
         expect(screen.getByRole("radio", { name: "Ocean" })).toBeChecked();
     });
@@ -70,8 +70,7 @@ describe("a paid theme", () => {
         await pressButton("Close");
 
         await pressButton(/^Sunwake Plus/);
-        await pressButton("Start 7 free days");
-        await pressButton("Continue");
+        await purchasePlus();
 
         expect(readUserData(database).settings.theme).toBe("auto");
     });

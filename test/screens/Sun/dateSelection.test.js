@@ -5,6 +5,7 @@ import { NO_ENTITLEMENT } from "@/domain/entitlement/entitlement";
 
 import { createLifetimeEntitlement } from "../../../dev/fakes/fakeBilling";
 import { APIA, BERLIN } from "../../../dev/samplePlaces";
+import { finishTransition } from "../../support/purchasePlus";
 import { renderApp } from "../../support/renderApp";
 import {
     advanceTime,
@@ -69,6 +70,7 @@ describe("without Plus", () => {
 
         await changeEntitlement(services, createLifetimeEntitlement());
         await act(async () => router.back());
+        await finishTransition();
 
         expect(screen.getByText("Thu, 15 April 2027")).toBeOnTheScreen();
     });
