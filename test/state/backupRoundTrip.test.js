@@ -102,7 +102,7 @@ const settings = createRecord({
     seasonMode: fc.constantFrom("astronomical", "meteorological"),
     cardOrder: fc.shuffledSubarray(DEFAULT_CARD_ORDER),
     hiddenCards: fc.subarray(DEFAULT_CARD_ORDER),
-    wakeTimes: fc.array(clockTime, { minLength: 1, maxLength: 6 }),
+    wakeTimes: fc.uniqueArray(clockTime, { minLength: 1, maxLength: 6 }),
     driftHintShownDate: fc.option(date),
     isDriftHintDismissed: fc.boolean(),
     dailyReminders: createRecord({

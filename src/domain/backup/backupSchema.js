@@ -30,6 +30,15 @@ const hasAtMostOneOpenPlan = (plans) => plans.filter(isPlanOpen).length <= 1;
 const hasKnownSelectedPlace = ({ places, settings: { selectedPlaceId } }) =>
     selectedPlaceId === null || places.some(({ id }) => id === selectedPlaceId);
 
+// With places but no selection, every sun screen would ask for a place.
+const applyDefaultPlace = (backup) => ({
+    ...backup,
+    settings: {
+        ...backup.settings,
+        selectedPlaceId: backup.settings.selectedPlaceId ?? backup.places[0]?.id ?? null
+    }
+});
+
 export const backupSchema = z
     .object({
         version: z.literal(BACKUP_VERSION),
@@ -49,4 +58,5 @@ export const backupSchema = z
     .refine(hasKnownSelectedPlace, {
         path: ["settings", "selectedPlaceId"],
         error: "It is not one of the places in this backup."
-    });
+    })
+    .transform(applyDefaultPlace);

@@ -1,8 +1,13 @@
 // Schema messages are shown to users by forms, backup import and CSV import.
 import { z } from "zod";
 
+import { getRecordedOffsetMin } from "../time/isoDateTime";
+import { MAX_DATE, MAX_YEAR, MIN_DATE, MIN_YEAR } from "../time/supportedDates";
 import { isSupportedTimeZone } from "../time/timeZone";
 import { resolveTimeZoneName } from "../time/timeZoneAliases";
+import { HOUR_MIN } from "../time/units";
+
+const MAX_OFFSET_MIN = 14 * HOUR_MIN;
 
 // A pair matches first, so that it can be kept. The shorter pattern with the u flag does not
 // work: Babel's translation of it also consumes the character before a lone surrogate.
@@ -23,12 +28,19 @@ export const createTextSchema = (message) => z.string(message).overwrite(toStora
 
 export const idSchema = z.string("The id is missing.").min(1, "The id is missing.");
 
-export const dateSchema = z.iso.date("This is not a real date.");
+export const dateSchema = z.iso
+    .date("This is not a real date.")
+    .refine(
+        (date) => date >= MIN_DATE && date <= MAX_DATE,
+        `The year must be from ${MIN_YEAR} to ${MAX_YEAR}.`
+    );
 
-export const dateTimeSchema = z.iso.datetime({
-    offset: true,
-    error: "This is not a real date and time."
-});
+export const dateTimeSchema = z.iso
+    .datetime({ offset: true, abort: true, error: "This is not a real date and time." })
+    .refine(
+        (isoDateTime) => Math.abs(getRecordedOffsetMin(isoDateTime)) <= MAX_OFFSET_MIN,
+        "No time zone is more than 14 hours from UTC."
+    );
 
 export const clockTimeSchema = z.iso.time({
     precision: -1,

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 import { calculateNightDurationMin } from "../sleep/nightTimes";
+import { countDaysBetween } from "../time/calendarDate";
+import { getRecordedDate } from "../time/isoDateTime";
 import { HOUR_MIN } from "../time/units";
 import {
     createIntegerSchema,
@@ -33,6 +35,12 @@ const hasValidDuration = (night) => {
     );
 };
 
+// A day either way allows for the evening before, a skipped midnight and the date line.
+const hasTimesNearDate = ({ date, bedtime, wakeTime }) =>
+    [bedtime, wakeTime].every(
+        (time) => !time || Math.abs(countDaysBetween(date, getRecordedDate(time))) <= 1
+    );
+
 /** The fields that a user or an imported file supplies. */
 export const nightFieldsSchema = z
     .object({
@@ -56,6 +64,10 @@ export const nightFieldsSchema = z
     .refine(hasValidDuration, {
         path: ["wakeTime"],
         error: "Sleep must be between 1 and 20 hours."
+    })
+    .refine(hasTimesNearDate, {
+        path: ["date"],
+        error: "The bedtime and the wake time must be within a day of the date."
     });
 
 export const nightSchema = nightFieldsSchema.safeExtend({

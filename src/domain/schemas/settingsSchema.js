@@ -41,6 +41,7 @@ export const settingsSchema = z.object({
         .array(clockTimeSchema)
         .min(1)
         .max(MAX_WAKE_TIME_COUNT)
+        .overwrite((wakeTimes) => [...new Set(wakeTimes)])
         .default(["07:00"]),
     driftHintShownDate: createNullableSchema(dateSchema),
     isDriftHintDismissed: z.boolean().default(false),

@@ -63,9 +63,25 @@ describe("parseBackup accepts", () => {
     });
 
     test("settings without their optional fields", () => {
-        const text = createBackupText((backup) => (backup.settings = {}));
+        const text = createBackupText((backup) =>
+            Object.assign(backup, { places: [], settings: {} })
+        );
 
         expect(parseBackup(text).settings).toEqual(createUserData({}).settings);
+    });
+
+    test("places without a selection, and selects the first", () => {
+        const text = createBackupText((backup) => delete backup.settings.selectedPlaceId);
+
+        expect(parseBackup(text).settings.selectedPlaceId).toBe("berlin");
+    });
+
+    test("a repeated wake time, and keeps it once", () => {
+        const text = createBackupText((backup) =>
+            backup.settings.wakeTimes.push("06:30")
+        );
+
+        expect(parseBackup(text).settings.wakeTimes).toEqual(["06:30", "08:00"]);
     });
 });
 
@@ -128,6 +144,26 @@ describe("parseBackup rejects", () => {
             "an impossible date",
             (backup) => (backup.nights[1].date = "2027-02-29"),
             "Night 2 (2027-02-29), date: This is not a real date."
+        ],
+        [
+            "a night in the year 1",
+            (backup) => (backup.nights[1].date = "0001-01-01"),
+            "Night 2 (0001-01-01), date: The year must be from 1900 to 2100."
+        ],
+        [
+            "a plan in the year 9999",
+            (backup) => (backup.plans[1].startDate = "9999-12-31"),
+            "Plan 2 (9999-12-31), start date: The year must be from 1900 to 2100."
+        ],
+        [
+            "a time two days from its date",
+            (backup) => (backup.nights[1].bedtime = "2027-01-11T23:00:00+01:00"),
+            "Night 2 (2027-01-13), date: The bedtime and the wake time must be within a day"
+        ],
+        [
+            "an offset that no zone has",
+            (backup) => (backup.nights[1].wakeTime = "2027-01-13T07:00:00+23:59"),
+            "Night 2 (2027-01-13), wake time: No time zone is more than 14 hours from UTC."
         ],
         [
             "an impossible time",
