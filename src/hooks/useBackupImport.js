@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useStore } from "react-redux";
 
 import { parseBackup } from "@/domain/backup/backup";
@@ -6,6 +5,7 @@ import { assertImportFileSize } from "@/domain/files/importFileSize";
 import { restoreBackup, selectUserData } from "@/state/userData";
 import { formatDataCounts } from "@/utils/formatDataCounts";
 
+import { useExclusiveTask } from "./useExclusiveTask";
 import { useServices } from "./useServices";
 import { useToast } from "./useToast";
 
@@ -29,7 +29,7 @@ export const useBackupImport = ({ onFailure } = {}) => {
     const store = useStore();
     const { files, dialogs } = useServices();
     const showToast = useToast();
-    const [isImporting, setIsImporting] = useState(false);
+    const { isRunning, runTask } = useExclusiveTask();
     const reportFailure = onFailure ?? showToast;
 
     const importPickedFile = async () => {
@@ -45,18 +45,14 @@ export const useBackupImport = ({ onFailure } = {}) => {
         showToast({ message: "Backup imported", detail: formatDataCounts(backup) });
     };
 
-    const importBackup = async () => {
-        setIsImporting(true);
-        try {
-            await importPickedFile();
-        } catch (error) {
-            reportFailure({
-                message: "Not imported. Your data is unchanged.",
-                detail: error.message
-            });
-        }
-        setIsImporting(false);
-    };
+    const handleError = (error) =>
+        reportFailure({
+            message: "Not imported. Your data is unchanged.",
+            detail: error.message
+        });
 
-    return { importBackup, isImporting };
+    return {
+        importBackup: () => runTask(importPickedFile).catch(handleError),
+        isImporting: isRunning
+    };
 };

@@ -1,7 +1,9 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { purchaseProduct, restorePurchases } from "@/state/reducers/entitlementReducer";
+
+import { useExclusiveTask } from "./useExclusiveTask";
 
 /**
  * Returns { status, isBusy, startPurchase, startRestore }. status is "idle", then
@@ -10,21 +12,17 @@ import { purchaseProduct, restorePurchases } from "@/state/reducers/entitlementR
 export const usePurchases = () => {
     const dispatch = useDispatch();
     const [status, setStatus] = useState("idle");
-    // A second tap can arrive before the busy status has rendered.
-    const isRequestOpenRef = useRef(false);
+    const { isRunning, runTask } = useExclusiveTask();
 
-    const runRequest = async (thunk, busyStatus, failureStatus) => {
-        if (isRequestOpenRef.current) return;
-
-        isRequestOpenRef.current = true;
-        setStatus(busyStatus);
-        setStatus(await dispatch(thunk).catch(() => failureStatus));
-        isRequestOpenRef.current = false;
-    };
+    const runRequest = (thunk, busyStatus, failureStatus) =>
+        runTask(async () => {
+            setStatus(busyStatus);
+            setStatus(await dispatch(thunk).catch(() => failureStatus));
+        });
 
     return {
         status,
-        isBusy: status === "purchasing" || status === "restoring",
+        isBusy: isRunning,
         startPurchase: (productId) =>
             runRequest(purchaseProduct(productId), "purchasing", "purchaseFailed"),
         startRestore: () => runRequest(restorePurchases(), "restoring", "restoreFailed")

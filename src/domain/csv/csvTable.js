@@ -8,14 +8,23 @@ const MAX_PREAMBLE_LINE_COUNT = 500;
 const MAX_HEADER_LENGTH = 4096;
 
 const LINE_BREAK_PATTERN = /\r\n?|\n/g;
+// A range such as "(1-10)" is not a hint: it changes what the values mean.
+const FORMAT_HINT_PATTERN = /\((?!\d+\D+\d+\))[^()]*\)/;
 const QUOTED_CELL_OR_CR_PATTERN = /(?<![^\uFEFF,;\t|\r\n])((?:"[^"]*")+)|\r\n?/g;
 
 /** papaparse takes one line ending per file, and an edited file can mix them. */
 const normalizeLineEndings = (text) =>
     text.replace(QUOTED_CELL_OR_CR_PATTERN, (_, quotedCell) => quotedCell ?? "\n");
 
-/** "Wake Time" and "wake_time" give "waketime". NUL stays, so UTF-16 matches no layout. */
-const toColumnName = (cell) => cell.toLowerCase().replace(/[^a-z0-9\0]/g, "");
+/**
+ * "Wake Time", "wake_time" and "Wake time (hh:mm)" give "waketime". NUL stays, so UTF-16
+ * matches no layout.
+ */
+const toColumnName = (cell) =>
+    cell
+        .replace(FORMAT_HINT_PATTERN, "")
+        .toLowerCase()
+        .replace(/[^a-z0-9\0]/g, "");
 
 const isBlank = (cell) => cell.trim() === "";
 

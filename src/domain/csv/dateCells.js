@@ -3,18 +3,20 @@
 import { enUS } from "date-fns/locale/en-US";
 import { z } from "zod";
 
-import { MIN_YEAR } from "../time/supportedDates";
+import { MAX_DATE, MIN_DATE } from "../time/supportedDates";
 import { CsvFileError, CsvRowError, quoteCell } from "./csvErrors";
 
-const MAX_YEAR = 2199;
 const MONTH_COUNT = 12;
 const MAX_DAY_OF_MONTH = 31;
 
-const YEAR_FIRST_PATTERN = /^(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?$/;
+// Each pattern allows a weekday before the date.
+const YEAR_FIRST_PATTERN = /^(?:[a-z]+,? )?(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?$/i;
 // Not anchored at its end, so that it also matches the date of a datetime.
-const YEAR_LAST_PATTERN = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4})\b/;
-const DAY_MONTH_NAME_PATTERN = /^(?:[a-z]+,? )?(\d\d?)\.?[ -]([a-z]+)[.,]?[ -](\d{4})$/i;
-const MONTH_NAME_DAY_PATTERN = /^(?:[a-z]+,? )?([a-z]+)\.? (\d\d?),? (\d{4})$/i;
+const YEAR_LAST_PATTERN = /^(?:[a-z]+,? )?(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4})\b/i;
+const DAY_MONTH_NAME_PATTERN =
+    /^(?:[a-z]+,? )?(\d\d?)(?:\.|st|nd|rd|th)?[ -]([a-z]+)[.,]?[ -](\d{4})$/i;
+const MONTH_NAME_DAY_PATTERN =
+    /^(?:[a-z]+,? )?([a-z]+)\.? (\d\d?)(?:st|nd|rd|th)?,? (\d{4})$/i;
 
 const FULL_YEAR_PATTERN = /\d{4}/;
 const SHORT_YEAR_PATTERN =
@@ -118,14 +120,18 @@ const describeUnknownDate = (text) => {
     );
 };
 
+const isSupportedDate = (text) =>
+    z.regexes.date.test(text) && text >= MIN_DATE && text <= MAX_DATE;
+
 /** Returns "YYYY-MM-DD". Throws CsvRowError. */
 export const parseDateCell = (text, isMonthFirst) => {
+    if (isSupportedDate(text)) return text;
+
     const parts = matchDateParts(text, isMonthFirst);
     if (!parts) throw new CsvRowError(describeUnknownDate(text));
 
-    const year = Number(parts[0]);
     const date = parts.map((part) => String(part).padStart(2, "0")).join("-");
-    if (year < MIN_YEAR || year > MAX_YEAR || !z.regexes.date.test(date)) {
+    if (!isSupportedDate(date)) {
         throw new CsvRowError(`${quoteCell(text)} is not a real date.`);
     }
     return date;

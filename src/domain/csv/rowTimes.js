@@ -1,4 +1,5 @@
 import { resolveNightTimes } from "../sleep/nightTimes";
+import { countDaysBetween } from "../time/calendarDate";
 import { getRecordedDate, getRecordedOffsetMin } from "../time/isoDateTime";
 import { getLocalIsoDateTime, resolveLocalTime } from "../time/localTime";
 import { getOffsetMin } from "../time/timeZone";
@@ -58,6 +59,12 @@ export const readRowTimes = (values, { timeZone, isMonthFirst }) => {
     const date = wakeTime?.date ?? rowDate;
 
     if (!date) throw new CsvRowError("The date of waking up is missing.");
+    // A spreadsheet can save a clock time with a placeholder date, such as 1900-01-01.
+    if (rowDate && Math.abs(countDaysBetween(rowDate, date)) > 1) {
+        throw new CsvRowError(
+            `The wake time ${quoteCell(values.wakeTime)} does not match the date ${quoteCell(values.date)}.`
+        );
+    }
     if (bedtime && wakeTime && isPeriodOmitted(bedtime, wakeTime)) {
         throw new CsvRowError(
             `The bedtime ${quoteCell(values.bedtime)} could be in the morning or at night. Add AM or PM.`
@@ -65,9 +72,9 @@ export const readRowTimes = (values, { timeZone, isMonthFirst }) => {
     }
 
     const times = resolveTimes(date, bedtime, wakeTime, timeZone);
-    const isLocal = [times.bedtime, times.wakeTime].every(
-        (isoDateTime) => !isoDateTime || isInTimeZone(isoDateTime, timeZone)
-    );
+    const isLocal =
+        (!bedtime?.offset || isInTimeZone(times.bedtime, timeZone)) &&
+        (!wakeTime?.offset || isInTimeZone(times.wakeTime, timeZone));
     return {
         date: times.wakeTime ? getRecordedDate(times.wakeTime) : date,
         ...times,

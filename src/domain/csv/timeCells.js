@@ -1,11 +1,13 @@
 import { CsvRowError, quoteCell } from "./csvErrors";
 import { parseDateCell } from "./dateCells";
 
-const TIME_START_PATTERN = /\d\d?(:\d\d|\s?[ap]\.?m)/i;
+// A dot separates minutes only before AM or PM, since "23.25" can be decimal hours.
+const TIME_START_PATTERN = /\d\d?(:\d\d|h|(\.\d\d)?\s?[ap]\.?m)/i;
+const END_OF_DAY_PATTERN = /^24:00(:00)?$/;
 const DATE_TIME_SEPARATOR_PATTERN = /(T|,?\s+)$/;
 // Groups: hour, minute, second, "a" or "p", and the offset.
 const TIME_PATTERN =
-    /^(\d\d?)(?::([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
+    /^(\d\d?)(?:[:.h]([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?|h)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|[+-][01]\d(?::?[0-5]\d)?)?$/i;
 
 /** Returns [dateText, timeText]; either can be empty. */
 export const splitDateTime = (text) => {
@@ -36,12 +38,14 @@ const normalizeOffset = (offset) => {
  * date and offset are null when text has none. Throws CsvRowError.
  */
 export const parseTimeCell = (text, isMonthFirst) => {
-    const [dateText, timeText] = splitDateTime(text);
+    const [dateText, timeText] = splitDateTime(text.replace(END_OF_DAY_PATTERN, "00:00"));
     const [, hourText, minute = "00", second = "00", period, offset] =
         TIME_PATTERN.exec(timeText) ?? [];
     const hour = Number(hourText);
+    // An offset needs a date, and a prefix such as "about" is not one.
+    const isDateMissing = (dateText || offset) && !/\d/.test(dateText);
 
-    if (!isValidHour(hour, period) || (offset && !dateText)) {
+    if (!isValidHour(hour, period) || isDateMissing) {
         throw new CsvRowError(
             `${quoteCell(text)} is not a time. Write times like 23:30 or 11:30 PM.`
         );

@@ -3,6 +3,9 @@ import { getRecordedClockTime, getRecordedOffsetMin } from "../time/isoDateTime"
 import { getLocalIsoDateTime, resolveLocalTime } from "../time/localTime";
 import { MINUTE_MS } from "../time/units";
 
+/** Returns tomorrow, the wake date of tonight's bedtime. */
+export const getLatestNightDate = (today) => addDays(today, 1);
+
 /** Takes clock times; wakeTime can be null. */
 export const isBedtimeOnPreviousDate = (bedtime, wakeTime) =>
     wakeTime ? bedtime > wakeTime : bedtime >= "12:00";

@@ -1,13 +1,14 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useStore } from "react-redux";
 
 import { createImportPreview } from "@/domain/csv/importPreview";
 import { parseNightsCsv } from "@/domain/csv/parseNightsCsv";
 import { assertImportFileSize } from "@/domain/files/importFileSize";
+import { useExclusiveTask } from "@/hooks/useExclusiveTask";
 import { useGuardedDispatch } from "@/hooks/useGuardedDispatch";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
-import { selectDeviceTimeZone } from "@/state/reducers/clockReducer";
+import { selectDeviceDate, selectDeviceTimeZone } from "@/state/reducers/clockReducer";
 import { addNights, selectNights } from "@/state/reducers/nightsReducer";
 
 // Parsing and writing block the JS thread, so the busy state needs time to render first.
@@ -36,20 +37,14 @@ export const useCsvImport = () => {
     const guardedDispatch = useGuardedDispatch();
     const showToast = useToast();
     const [state, setState] = useState({ status: "idle" });
-    const isBusyRef = useRef(false);
-
-    const runExclusively = async (task) => {
-        if (isBusyRef.current) return;
-        isBusyRef.current = true;
-        try {
-            await task();
-        } finally {
-            isBusyRef.current = false;
-        }
-    };
+    const { runTask } = useExclusiveTask();
 
     const compareWithLog = (parsedFile) =>
-        createImportPreview(parsedFile, selectNights(store.getState()));
+        createImportPreview(
+            parsedFile,
+            selectNights(store.getState()),
+            selectDeviceDate(store.getState())
+        );
 
     const previewFile = async (file) => {
         const fileName = file.name;
@@ -95,7 +90,7 @@ export const useCsvImport = () => {
 
     return {
         state,
-        chooseFile: () => runExclusively(pickAndPreviewFile),
-        importNights: () => runExclusively(addNewNights)
+        chooseFile: () => runTask(pickAndPreviewFile),
+        importNights: () => runTask(addNewNights)
     };
 };

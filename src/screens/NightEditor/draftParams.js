@@ -1,12 +1,11 @@
 import { clockTimeSchema, dateSchema } from "@/domain/schemas/fieldSchemas";
 import { createEmptyDraft } from "@/domain/sleep/nightDraft";
-import { addDays } from "@/domain/time/calendarDate";
+import { getLatestNightDate } from "@/domain/sleep/nightTimes";
 import { MIN_DATE } from "@/domain/time/supportedDates";
 
-/** The latest date is tomorrow, the wake date of tonight's bedtime. */
 export const getDateLimits = (today) => ({
     minimumDate: MIN_DATE,
-    maximumDate: addDays(today, 1)
+    maximumDate: getLatestNightDate(today)
 });
 
 /** Returns the draft of a new night from route params; an invalid param is ignored. */

@@ -1,15 +1,14 @@
 import { router } from "expo-router";
-import { useSelector } from "react-redux";
 
 import ListGroup from "@/components/ListGroup";
 import ListRow from "@/components/ListRow";
-import { useCsvExport } from "@/hooks/useCsvExport";
-import { selectIsPlus } from "@/state/reducers/entitlementReducer";
+import { usePlusGate } from "@/hooks/usePlusGate";
 
 import ActionRow from "./ActionRow";
+import { useCsvExport } from "./useCsvExport";
 
 const CsvSection = () => {
-    const isPlus = useSelector(selectIsPlus);
+    const { isPlus, requirePlus } = usePlusGate();
     const { exportCsv, isExporting } = useCsvExport();
 
     return (
@@ -20,7 +19,7 @@ const CsvSection = () => {
                 subtitle="One row per night, for a spreadsheet"
                 isLocked={!isPlus}
                 isBusy={isExporting}
-                onPress={exportCsv}
+                onPress={() => requirePlus("csvExport", exportCsv)}
             />
             <ListRow
                 icon="moon-outline"

@@ -12,7 +12,10 @@ describe("dates", () => {
         "2027-01-12 00:00:00",
         "12.01.2027",
         "12. 1. 2027",
+        "Tue, 12.01.2027",
         "12 Jan 2027",
+        "12th January 2027",
+        "Jan 12th, 2027",
         "12-Jan-2027",
         "Jan 12, 2027",
         "Tuesday, January 12, 2027"
@@ -22,7 +25,8 @@ describe("dates", () => {
 
     test.each([
         ["13/04/2027", "2027-04-03"],
-        ["04/13/2027", "2027-03-04"]
+        ["04/13/2027", "2027-03-04"],
+        ["Tue 04/13/2027", "2027-03-04"]
     ])("applies the order of %s to 03/04/2027", (otherDate, expectedDate) => {
         expect(parseDates("03/04/2027", otherDate).nights[0].date).toBe(expectedDate);
     });
@@ -82,6 +86,13 @@ describe("dates", () => {
 
         expect(nights[0].date).toBe("2027-01-12");
     });
+
+    test.each([
+        ["2027-01-12;;1900-01-01 07:00:00", "does not match the date “2027-01-12”"],
+        ["2027-01-12;1900-01-01 23:30:00;", "must be within a day of the date"]
+    ])("skips the placeholder date in %s", (row, expectedReason) => {
+        expect(parseRows([row]).skippedRows[0].reason).toMatch(expectedReason);
+    });
 });
 
 describe("times", () => {
@@ -90,6 +101,10 @@ describe("times", () => {
         ["23:30:00", "2027-01-11T23:30:00+01:00"],
         ["11:30 PM", "2027-01-11T23:30:00+01:00"],
         ["11:30\u202Fp.m.", "2027-01-11T23:30:00+01:00"],
+        ["11.30pm", "2027-01-11T23:30:00+01:00"],
+        ["23h30", "2027-01-11T23:30:00+01:00"],
+        ["23h", "2027-01-11T23:00:00+01:00"],
+        ["24:00", "2027-01-12T00:00:00+01:00"],
         ["11pm", "2027-01-11T23:00:00+01:00"],
         ["12:15 AM", "2027-01-12T00:15:00+01:00"],
         ["1:05", "2027-01-12T01:05:00+01:00"],
@@ -102,14 +117,20 @@ describe("times", () => {
         expect(nights[0].bedtime).toBe(expectedBedtime);
     });
 
-    test.each(["25:00", "23:60", "13:00 PM", "0.98", "23.30", "late", "23:30+02:00"])(
-        "skips the bedtime %s",
-        (text) => {
-            const { skippedRows } = parseRows([`2027-01-12;${text};07:00`]);
+    test.each([
+        "25:00",
+        "23:60",
+        "13:00 PM",
+        "0.98",
+        "23.30",
+        "late",
+        "about 23:30",
+        "23:30+02:00"
+    ])("skips the bedtime %s", (text) => {
+        const { skippedRows } = parseRows([`2027-01-12;${text};07:00`]);
 
-            expect(skippedRows[0].reason).toMatch(`“${text}” is not a time.`);
-        }
-    );
+        expect(skippedRows[0].reason).toMatch(`“${text}” is not a time.`);
+    });
 
     test("skips a 12-hour bedtime without AM or PM", () => {
         const { skippedRows } = parseRows(["2027-01-12;11:30;7:00"]);

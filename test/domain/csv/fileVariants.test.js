@@ -56,9 +56,25 @@ test.each([
     ],
     ["spaces after separators", `${HEADER}\n${ROW}`.replace(/,/g, ", ")],
     ["a trailing separator", `${HEADER}\n${ROW},`],
+    [
+        "a diary's own names",
+        `Date,Went to bed,Wake-up time,Sleep quality,Times woken,Remarks\n${ROW}`
+    ],
+    [
+        "format hints",
+        `Date (y-m-d),Bedtime (24h),Wake (hh:mm),Quality (1-5),Awakenings,Notes\n${ROW}`
+    ],
+    ["a weekday before the date", `Day,${HEADER}\nTue,${ROW}`],
+    ["a quality out of 5", `${HEADER}\n2027-01-12,23:30,07:00,4/5,1,Calm`],
     ["decimal points", `${HEADER}\n2027-01-12,23:30,07:00,4.0,1.0,Calm`]
 ])("reads columns with %s", (_, text) => {
     expect(parseText(text).nights).toEqual(parseLines(HEADER, ROW).nights);
+});
+
+test("does not read a quality on another scale", () => {
+    const { nights } = parseLines("date,bedtime,wake,Quality (1-10)", "2027-01-12,,,4");
+
+    expect(nights[0].quality).toBeNull();
 });
 
 describe("skipped rows", () => {
@@ -79,6 +95,7 @@ describe("skipped rows", () => {
         ["2027-01-12,06:30,07:00,,,", "Sleep must be between 1 and 20 hours."],
         ["2027-01-12,,,6,,", "Quality must be from 1 to 5."],
         ["2027-01-12,,,good,,", "Quality must be a number, not “good”."],
+        ["2027-01-12,,,3.5,,", "Quality must be a whole number, not “3.5”."],
         ["2027-01-12,,,,21,", "Times awake must be from 0 to 20."],
         ["2027-01-12,,,,,Late, again", "This row has more cells than the header."],
         ["2027-01-12,,,,,Caf\uFFFD", "Save the file as “CSV UTF-8”."]

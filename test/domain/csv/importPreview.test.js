@@ -12,7 +12,8 @@ const LOGGED_NIGHT = createNight({
 const previewRows = (rows, loggedNights) =>
     createImportPreview(
         parseNightsCsv(["date,bedtime,wake", ...rows].join("\n"), "Europe/Berlin"),
-        loggedNights
+        loggedNights,
+        "2027-04-14"
     );
 
 test("divides five rows into three new, one duplicate and one invalid", () => {
@@ -36,6 +37,21 @@ test("divides five rows into three new, one duplicate and one invalid", () => {
         duplicateRows: [{ lineNumber: 3, date: "2027-01-12" }],
         invalidRows: [{ lineNumber: 4, reason: "Sleep must be between 1 and 20 hours." }]
     });
+});
+
+test("accepts tomorrow and skips a later date", () => {
+    const preview = previewRows(["2027-04-15,23:00,", "2027-04-16,23:00,07:00"], []);
+
+    expect(preview).toMatchObject({
+        newNights: [{ date: "2027-04-15" }],
+        invalidRows: [{ lineNumber: 3, reason: "This date is in the future." }]
+    });
+});
+
+test("lists future and unreadable rows in line order", () => {
+    const { invalidRows } = previewRows(["2072-01-12,,", "2027-02-30,,"], []);
+
+    expect(invalidRows.map(({ lineNumber }) => lineNumber)).toEqual([2, 3]);
 });
 
 test("spans the dates of unordered rows", () => {

@@ -60,11 +60,12 @@ describe("diary", () => {
         ]);
     });
 
-    test("keeps the notes of a diary that shares Garmin's column names", () => {
-        const result = parseLines(
-            "Date,Bedtime,Wake Time,Quality,Notes",
-            "2027-01-12,23:30,07:00,4,Calm"
-        );
+    test.each([
+        "Date,Bedtime,Wake Time,Quality,Notes",
+        "Day,Bedtime,Wake Time,Quality,Notes",
+        "Date,Bedtime,Wake Time,Quality,Notes,Score"
+    ])("keeps the notes under the Garmin-like header %s", (header) => {
+        const result = parseLines(header, "2027-01-12,23:30,07:00,4,Calm");
 
         expect(listDetails(result)).toEqual([[4, null, "Calm"]]);
     });
@@ -189,7 +190,10 @@ describe("Garmin Connect", () => {
     });
 
     test("reads the first column under any heading", () => {
-        const { nights } = parseLines("Day,Bedtime,Wake Time", "2027-01-12,23:30,7:00");
+        const { nights } = parseLines(
+            "Week 2,Bedtime,Wake Time",
+            "2027-01-12,23:30,7:00"
+        );
 
         expect(nights[0].date).toBe("2027-01-12");
     });

@@ -62,7 +62,9 @@ test("an export has no new night for the log that it came from", () => {
         fc.property(logArbitrary, timeZoneArbitrary, (log, deviceTimeZone) => {
             const parsedFile = parseNightsCsv(formatNightsCsv(log), deviceTimeZone);
 
-            expect(createImportPreview(parsedFile, log).newNights).toEqual([]);
+            expect(createImportPreview(parsedFile, log, "2028-01-01").newNights).toEqual(
+                []
+            );
         }),
         PROPERTY_OPTIONS
     );

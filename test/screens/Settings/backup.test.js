@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { readUserData } from "@/database/queries";
 
@@ -57,6 +57,18 @@ describe("export", () => {
 
         expect(screen.getByRole("button", { name: EXPORT_NAME })).toBeBusy();
         expect(screen.getByRole("button", { name: IMPORT_NAME })).toBeDisabled();
+    });
+
+    test("opens one share sheet on a double tap", async () => {
+        const { services } = await renderSettings();
+        const button = screen.getByRole("button", { name: EXPORT_NAME });
+
+        await act(async () => {
+            fireEvent.press(button);
+            fireEvent.press(button);
+        });
+
+        expect(services.files.shareTextFile).toHaveBeenCalledTimes(1);
     });
 
     test("names the cause of a failure", async () => {

@@ -1,12 +1,15 @@
 import { readTrackedTimes } from "../rowTimes";
 import { findColumn, hasColumns } from "./columnNames";
+import { diaryLayout } from "./diary";
 
 // The date column is first, and is named after the report: "Sleep Score 7 Days".
 const DATE_COLUMN_PATTERN = /^(date|sleepscore\d.*)$/;
 
-// A diary may name its columns "Date", "Bedtime" and "Wake Time" too, and has notes to keep.
+// A diary can have "Bedtime" and "Wake Time" too. Garmin has a score, and never a note.
 const isDiary = (names) =>
-    names.includes("date") && findColumn(names, ["score", "sleepneed"]) === -1;
+    diaryLayout.matchesHeader(names) &&
+    (diaryLayout.findColumns(names).note !== -1 ||
+        findColumn(names, ["score", "sleepneed"]) === -1);
 
 export const garminLayout = {
     source: "Garmin Connect",

@@ -1,6 +1,6 @@
 import { CsvRowError, quoteCell } from "../csvErrors";
 import { readTrackedTimes } from "../rowTimes";
-import { parseNumberCell, parseRatingCell } from "../valueCells";
+import { parseIntegerCell, parseRatingCell } from "../valueCells";
 import { hasColumns } from "./columnNames";
 
 // A spreadsheet may group the digits or append ".0".
@@ -44,7 +44,7 @@ export const pleesTrackerLayout = {
             options
         ),
         quality: parseRatingCell(values.rating),
-        awakenings: parseNumberCell(values.awakenings, "Times awake"),
+        awakenings: parseIntegerCell(values.awakenings, "Times awake"),
         note: values.note.trim() || null
     })
 };
