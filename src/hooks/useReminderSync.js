@@ -19,7 +19,7 @@ export const useReminderSync = () => {
     const showToast = useToast();
     const inputs = useSelector(selectReminderInputs);
     const lastRunRef = useRef(Promise.resolve());
-    const isRunWaitingRef = useRef(false);
+    const isRunQueuedRef = useRef(false);
     const hasSucceededRef = useRef(false);
 
     const enqueueRun = useCallback(() => {
@@ -30,13 +30,13 @@ export const useReminderSync = () => {
                 onAction: openSystemSettings
             });
 
-        // A run reads the state when it starts, so one waiting run covers every request.
-        if (isRunWaitingRef.current) return;
-        isRunWaitingRef.current = true;
+        // A run reads the state when it starts, so one queued run covers every request.
+        if (isRunQueuedRef.current) return;
+        isRunQueuedRef.current = true;
 
         // guardedDispatch never rejects, so a failure does not break the chain.
         lastRunRef.current = lastRunRef.current.then(async () => {
-            isRunWaitingRef.current = false;
+            isRunQueuedRef.current = false;
             hasSucceededRef.current = await guardedDispatch(
                 reconcileReminders({
                     onPermissionLost: handlePermissionLost,

@@ -1,6 +1,7 @@
 import { HEMISPHERE_LETTERS } from "@/domain/places/coordinates";
 
 import { formatTimeZoneName } from "./formatTime";
+import { joinPhrases } from "./joinPhrases";
 
 const formatCoordinate = (degrees, axis) => {
     const { positive, negative } = HEMISPHERE_LETTERS[axis];
@@ -10,7 +11,7 @@ const formatCoordinate = (degrees, axis) => {
 
 /** Returns "33.87° S, 151.21° E · Australia/Sydney". */
 export const formatLocation = ({ lat, lng, timeZone }) =>
-    `${formatCoordinate(lat, "lat")}, ${formatCoordinate(lng, "lng")} · ${formatTimeZoneName(timeZone)}`;
+    `${formatCoordinate(lat, "lat")}, ${joinPhrases([formatCoordinate(lng, "lng"), formatTimeZoneName(timeZone)])}`;
 
 /** Returns "Illinois, United States", without a region that only repeats the city's name. */
 export const formatArea = ({ name, region, country }) =>

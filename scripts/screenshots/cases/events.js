@@ -28,7 +28,7 @@ const PLACE_VARIANTS = {
             places: [
                 {
                     ...BERLIN,
-                    name: "The old lighthouse keeper's cottage at the end of the causeway",
+                    name: "The lighthouse keeper's cottage at the end of the long jetty",
                     timeZone: "America/North_Dakota/New_Salem",
                     lng: -101.4
                 }

@@ -18,6 +18,7 @@ import { SEASON_COLORS } from "@/theme/colors";
 import { SPACING } from "@/theme/metrics";
 import { formatDate, formatDayCountdown } from "@/utils/formatDate";
 import { formatEventName } from "@/utils/formatEvent";
+import { joinPhrases } from "@/utils/joinPhrases";
 
 import IconButton from "../IconButton";
 import ListRow from "../ListRow";
@@ -42,16 +43,16 @@ const EventRow = ({ event, detail }) => {
     const isOn = reminder?.enabled ?? false;
     const availableLeadDays = listAvailableLeadDays(event, deviceTimeZone, now);
 
-    const saveReminder = (enabled, leadDays) =>
+    const createSaveAction = (enabled, leadDays) =>
         saveEventReminder({ eventKey: event.key, enabled, leadDays });
 
     const handleBellPress = () => {
         if (isOn) {
-            guardedDispatch(saveReminder(false, reminder.leadDays));
+            guardedDispatch(createSaveAction(false, reminder.leadDays));
             return;
         }
         const leadDays = chooseLeadDays(availableLeadDays, reminder?.leadDays);
-        dispatchIfPermitted(saveReminder(true, leadDays));
+        dispatchIfPermitted(createSaveAction(true, leadDays));
     };
 
     const badge = isClockChange(event) ? (
@@ -68,7 +69,7 @@ const EventRow = ({ event, detail }) => {
             <ListRow
                 leading={isNarrow || isLargeText ? null : badge}
                 title={name}
-                subtitle={[`${formatDate(event.date)} · ${countdown}`, detail]
+                subtitle={[joinPhrases([formatDate(event.date), countdown]), detail]
                     .filter(Boolean)
                     .join("\n")}
                 control={
@@ -89,7 +90,9 @@ const EventRow = ({ event, detail }) => {
                     event={event}
                     leadDays={reminder.leadDays}
                     availableLeadDays={availableLeadDays}
-                    onChange={(leadDays) => guardedDispatch(saveReminder(true, leadDays))}
+                    onChange={(leadDays) =>
+                        guardedDispatch(createSaveAction(true, leadDays))
+                    }
                 />
             )}
             {isDenied && <PermissionSheet onClose={dismissDenial} />}

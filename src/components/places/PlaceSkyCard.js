@@ -15,6 +15,7 @@ import { ON_SKY_PALETTE } from "@/theme/palettes";
 import { formatLocation } from "@/utils/formatPlace";
 import { formatMissingSunEvent } from "@/utils/formatSun";
 import { formatDayOffset, formatTime } from "@/utils/formatTime";
+import { joinPhrases } from "@/utils/joinPhrases";
 
 import Figure from "../Figure";
 import Icon from "../Icon";
@@ -42,7 +43,10 @@ const describeDaylight = (place, date, hour24) => {
         return [eventName, time, dayOffset].filter(Boolean).join(" ");
     };
 
-    return `${describeEvent("Sunrise", sunDay.sunrise)} · ${describeEvent("Sunset", sunDay.sunset)}`;
+    return joinPhrases([
+        describeEvent("Sunrise", sunDay.sunrise),
+        describeEvent("Sunset", sunDay.sunset)
+    ]);
 };
 
 /**

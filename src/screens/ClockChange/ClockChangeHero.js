@@ -9,9 +9,9 @@ import { selectPlaceDate } from "@/state/reducers/placesReducer";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { formatDate } from "@/utils/formatDate";
 import {
+    formatClockChangeDetail,
     formatClockDirection,
-    formatClockJump,
-    formatClockShift
+    formatClockJump
 } from "@/utils/formatEvent";
 
 import ClockHero from "./ClockHero";
@@ -20,11 +20,10 @@ const ClockChangeHero = ({ clockChange, timeZone }) => {
     const today = useSelector(selectPlaceDate);
     const hour24 = useSelector(selectHour24);
     const date = getLocalDate(clockChange.timestamp, timeZone);
-    const jump = formatClockJump(clockChange, timeZone, hour24);
 
     return (
         <ClockHero
-            label={`A clock on which ${jump}`}
+            label={`A clock on which ${formatClockJump(clockChange, timeZone, hour24)}`}
             clockTime={getClockJump(clockChange, timeZone).to}
             shiftMin={clockChange.shiftMin}
         >
@@ -40,7 +39,7 @@ const ClockChangeHero = ({ clockChange, timeZone }) => {
                 {formatDate(date, "EEEE d MMMM yyyy")}
             </Text>
             <Text variant="caption" color="textSecondary" align="center">
-                {`${jump} · ${formatClockShift(clockChange.shiftMin)}`}
+                {formatClockChangeDetail(clockChange, timeZone, hour24)}
             </Text>
         </ClockHero>
     );

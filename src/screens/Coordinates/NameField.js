@@ -21,7 +21,7 @@ const NameField = ({ value, isSuggesting, onCitySelect, ...fieldProps }) => {
         <>
             <TextField
                 label="Name"
-                placeholder="A city, or a name of your own"
+                placeholder="A city or any name"
                 value={value}
                 maxLength={MAX_NAME_LENGTH}
                 autoCapitalize="words"

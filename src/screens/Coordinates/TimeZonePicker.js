@@ -57,7 +57,7 @@ const TimeZonePicker = ({ selectedTimeZone, onSelect, onClose }) => {
                             <Button variant="plain" label="Cancel" onPress={onClose} />
                         </View>
                         <SearchField
-                            label="City, country or zone"
+                            label="City or country"
                             value={query}
                             onChangeText={setQuery}
                         />

@@ -25,7 +25,7 @@ const BedtimeReminderRow = ({ status }) => {
     return (
         <ListRow
             {...DAILY_REMINDER_LABELS.bedtime}
-            subtitle="Follows your plan in the rhythm planner"
+            subtitle="Follows your rhythm plan"
             onPress={() => router.dismissTo("/plan?view=rhythm")}
         />
     );

@@ -4,6 +4,7 @@ import Card from "@/components/Card";
 import Text from "@/components/Text";
 import SeasonRing from "@/components/seasons/SeasonRing";
 import { useElementSize } from "@/hooks/useElementSize";
+import { useLayout } from "@/hooks/useLayout";
 import { SPACING } from "@/theme/metrics";
 import { formatDate } from "@/utils/formatDate";
 import { SEASON_LABELS, formatSeasonProgress } from "@/utils/formatEvent";
@@ -12,6 +13,7 @@ import { formatCount } from "@/utils/formatNumber";
 import CompassDial from "./CompassDial";
 
 const MAX_SIZE = 272;
+const WIDE_MAX_SIZE = 340;
 const STROKE_WIDTH = 16;
 // Fits "23 September" twice in the value variant.
 const MIN_FULL_DATE_WIDTH = 300;
@@ -20,19 +22,21 @@ const MAX_FONT_SCALE = 1.2;
 
 const SeasonCompass = ({ season }) => {
     const [{ width }, handleLayout] = useElementSize();
-    const size = Math.min(width || MAX_SIZE, MAX_SIZE);
-    const isCompact = width > 0 && width < MIN_FULL_DATE_WIDTH;
+    const { isWide, isLargeText } = useLayout();
+    const maxSize = isWide ? WIDE_MAX_SIZE : MAX_SIZE;
+    const size = Math.min(width || maxSize, maxSize);
+    const isCompact = isLargeText || (width > 0 && width < MIN_FULL_DATE_WIDTH);
     const label = SEASON_LABELS[season.name];
     const progress = formatSeasonProgress(season);
-    const remainder = `${formatCount(season.remainingDayCount, "day")} to go`;
+    const countdown = `${formatCount(season.remainingDayCount, "day")} to go`;
 
     const renderDate = (dateLabel, date, align) => (
         <View accessible style={styles.date}>
             <Text variant="caption" color="textSecondary" align={align}>
                 {dateLabel}
             </Text>
-            <Text variant={isCompact ? "heading" : "value"} align={align}>
-                {formatDate(date)}
+            <Text variant="value" align={align}>
+                {formatDate(date, isCompact ? "d MMM" : "d MMMM")}
             </Text>
         </View>
     );
@@ -42,7 +46,7 @@ const SeasonCompass = ({ season }) => {
             <View
                 accessible
                 role="img"
-                aria-label={`${label} is ${progress} complete, ${remainder}`}
+                aria-label={`${label} is ${progress} complete, ${countdown}`}
                 onLayout={handleLayout}
                 style={styles.drawing}
             >
@@ -68,7 +72,7 @@ const SeasonCompass = ({ season }) => {
                         color="textSecondary"
                         maxFontSizeMultiplier={MAX_FONT_SCALE}
                     >
-                        {remainder}
+                        {countdown}
                     </Text>
                 </View>
             </View>

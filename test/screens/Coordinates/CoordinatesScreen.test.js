@@ -109,7 +109,7 @@ test("saves the zone that is picked from the searchable list", async () => {
     await enterCoordinates("61.64", "8.31");
 
     await pressButton("Time zone, Europe/Berlin");
-    await enterText("City, country or zone", "norway");
+    await enterText("City or country", "norway");
     await pressControl("radio", "Europe/Oslo, Norway");
     await pressButton("Save place");
 

@@ -25,6 +25,12 @@ test("shows the season's progress, start and end", async () => {
     expect(screen.getByText("21 June")).toBeOnTheScreen();
 });
 
+test("abbreviates the months at 200% text size", async () => {
+    await renderSeasons({ windowMetrics: { fontScale: 2 } });
+
+    expect(screen.getByText("20 Mar")).toBeOnTheScreen();
+});
+
 test("switches to meteorological seasons", async () => {
     await renderSeasons();
 

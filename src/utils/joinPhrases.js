@@ -1,0 +1,6 @@
+/** Joins short phrases with " · ", so that a line can break only between two of them. */
+export const joinPhrases = (phrases) =>
+    phrases
+        .filter(Boolean)
+        .map((phrase) => phrase.replace(/ /g, "\u00A0"))
+        .join("\u00A0· ");
