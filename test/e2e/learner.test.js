@@ -1,8 +1,17 @@
 import { BERLIN } from "../../dev/samplePlaces";
 import { clickButton, clickControl, findVisibleText, openApp } from "./support/journey";
 
+/** Chromium requests /favicon.ico on every navigation, unless the page declares an icon. */
+const disconnectNetwork = async (page) => {
+    await page.evaluate(
+        `document.head.insertAdjacentHTML("beforeend", '<link rel="icon" href="data:,">')`
+    );
+    await page.context().setOffline(true);
+};
+
 test("reads a free article offline and follows its link", async () => {
     const page = await openApp({ scenario: "offline", data: { places: [BERLIN] } });
+    await disconnectNetwork(page);
 
     await clickControl(page, "tab", /Learn/);
     await clickButton(page, /^Why indoors is darker/);

@@ -1,24 +1,20 @@
 import { readFileSync } from "node:fs";
 
+import { chooseTextFile } from "../../scripts/preview/chooseFile";
 import { clickButton, clickControl, findVisibleText, openApp } from "./support/journey";
 
-/** Returns the path of the file that a click on the button downloads. */
-const downloadFile = async (page, buttonName) => {
+/** Returns the text of the file that a click on the button downloads. */
+const downloadText = async (page, buttonName) => {
     const [download] = await Promise.all([
         page.waitForEvent("download"),
         clickButton(page, buttonName)
     ]);
 
-    return download.path();
+    return readFileSync(await download.path(), "utf8");
 };
 
-const importBackup = async (page, filePath) => {
-    const [fileChooser] = await Promise.all([
-        page.waitForEvent("filechooser"),
-        clickButton(page, /^Import backup/)
-    ]);
-
-    await fileChooser.setFiles(filePath);
+const importBackup = async (page, text) => {
+    await chooseTextFile(page, "Import backup", { name: "backup.json", text });
     await clickButton(page, "Replace");
     await findVisibleText(page, "Backup imported");
 };
@@ -28,7 +24,7 @@ test("buys Plus from the CSV lock and receives the file", async () => {
     await clickButton(page, /^Export CSV/);
     await clickButton(page, "Start 7 free days");
 
-    const csvText = readFileSync(await downloadFile(page, "Continue"), "utf8");
+    const csvText = await downloadText(page, "Continue");
 
     expect(csvText.match(/^\d{4}-\d\d-\d\d,/gm)).toHaveLength(120);
 });
@@ -50,14 +46,12 @@ test("keeps a purchase and its theme across a reload", async () => {
 
 test("restores a backup on a fresh install", async () => {
     const oldPage = await openApp({ scenario: "plus", url: "/settings" });
-    const backupPath = await downloadFile(oldPage, /^Export backup/);
+    const backupText = await downloadText(oldPage, /^Export backup/);
     const newPage = await openApp({ url: "/settings" });
 
-    await importBackup(newPage, backupPath);
+    await importBackup(newPage, backupText);
     await newPage.reload();
 
-    const restoredPath = await downloadFile(newPage, /^Export backup/);
-    expect(JSON.parse(readFileSync(restoredPath))).toEqual(
-        JSON.parse(readFileSync(backupPath))
-    );
+    const restoredText = await downloadText(newPage, /^Export backup/);
+    expect(JSON.parse(restoredText)).toEqual(JSON.parse(backupText));
 });

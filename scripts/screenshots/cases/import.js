@@ -35,6 +35,12 @@ const createCase = (name, file, finishPreparation) => ({
 export default [
     { name: "import-intro", url: "/import", scenario: "sample" },
     {
+        name: "import-diary-example",
+        url: "/import",
+        scenario: "sample",
+        prepare: (page) => page.getByText("Stays on this device").scrollIntoViewIfNeeded()
+    },
+    {
         name: "import-reading",
         url: "/import",
         scenario: "sample",

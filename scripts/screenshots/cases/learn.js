@@ -32,6 +32,12 @@ export default [
         scenario: "plus",
         prepare: scrollToText("Color.")
     },
+    {
+        name: "article-wide-table",
+        url: "/article/shifting-your-wake-time",
+        scenario: "plus",
+        prepare: scrollToText("Steady")
+    },
     { name: "article-tablet", url: ARTICLE_URL, device: "tablet" },
     { name: "article-locked", url: "/article/short-days" },
     { name: "article-unknown", url: "/article/unknown" }

@@ -1,6 +1,7 @@
 import { formatBackup } from "@/domain/backup/backup";
 
 import { createNight, createUserData } from "../../../dev/sampleData";
+import { chooseTextFile } from "../../preview/chooseFile";
 
 const SETTINGS = { scenario: "sample", url: "/settings" };
 
@@ -11,15 +12,11 @@ const scrollToText = (text) => (page) =>
 
 const importNight = (fields) => async (page) => {
     const nights = [createNight({ date: "2027-01-12", ...fields })];
-    const fileChooserPromise = page.waitForEvent("filechooser");
 
     await scrollToText("Purchases")(page);
-    await page.getByRole("button", { name: "Import backup" }).click();
-    const fileChooser = await fileChooserPromise;
-    await fileChooser.setFiles({
+    await chooseTextFile(page, "Import backup", {
         name: "backup.json",
-        mimeType: "application/json",
-        buffer: Buffer.from(formatBackup(createUserData({ nights })))
+        text: formatBackup(createUserData({ nights }))
     });
 };
 
@@ -27,6 +24,7 @@ export default [
     { ...SETTINGS, name: "settings-free" },
     { ...SETTINGS, name: "settings-plus", scenario: "plus" },
     { ...SETTINGS, name: "settings-lapsed", data: { settings: { theme: "dusk" } } },
+    { ...SETTINGS, name: "settings-display", prepare: scrollToText("Display") },
     { ...SETTINGS, name: "settings-about", prepare: scrollToText("About") },
     { ...SETTINGS, name: "settings-import-confirmation", prepare: importNight({}) },
     {
