@@ -12,6 +12,14 @@ import Text from "./Text";
 
 const getPlainText = (node) => node.content + node.children.map(getPlainText).join("");
 
+// A table's columns cannot stack, so larger words would break apart.
+const MAX_TABLE_FONT_SCALE = 1.2;
+
+const getMaxFontScale = (parentNodes) =>
+    parentNodes.some(({ type }) => type === "table")
+        ? MAX_TABLE_FONT_SCALE
+        : DEFAULT_MAX_FONT_SCALE;
+
 // Tabs are below the current screen in the stack; navigate() would push a second set.
 const TAB_PATH_PATTERN = /^\/(sun|sleep|plan|learn)?(\?|$)/;
 
@@ -53,8 +61,8 @@ const RULES = {
     heading3: renderHeading,
     paragraph: renderParagraph,
     softbreak: () => " ",
-    textgroup: (node, children) => (
-        <NativeText key={node.key} maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}>
+    textgroup: (node, children, parentNodes) => (
+        <NativeText key={node.key} maxFontSizeMultiplier={getMaxFontScale(parentNodes)}>
             {children}
         </NativeText>
     ),

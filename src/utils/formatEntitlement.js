@@ -15,5 +15,5 @@ export const formatEntitlement = ({ kind, expiresAt }, timestamp, timeZone) => {
     if (expiryTimestamp < timestamp) return `${plan}, waiting for the store to renew it`;
 
     const expiryDate = getLocalDate(expiryTimestamp, timeZone);
-    return `${plan}, active until ${formatDate(expiryDate, "d MMMM yyyy")}`;
+    return `${plan}, active until ${formatDate(expiryDate, "d\u00A0MMMM\u00A0yyyy")}`;
 };

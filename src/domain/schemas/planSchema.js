@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { MAX_DATE, MAX_YEAR } from "../time/supportedDates";
 import {
     clockTimeSchema,
     createIntegerSchema,
@@ -27,10 +26,7 @@ export const planFieldsSchema = z
             DAYS_PER_STEP_RANGE.max,
             "A step must last from 1 to 7 days."
         ),
-        startDate: dateSchema.refine(
-            (date) => date <= MAX_DATE,
-            `A plan must start by the end of ${MAX_YEAR}.`
-        )
+        startDate: dateSchema
     })
     .refine((plan) => plan.currentWake !== plan.targetWake, {
         path: ["targetWake"],

@@ -4,6 +4,10 @@ import ArticlePicture from "@/components/ArticlePicture";
 import Text from "@/components/Text";
 import { calculateReadingTimeMin } from "@/domain/library/library";
 import { SPACING } from "@/theme/metrics";
+import { MAX_FONT_SCALES } from "@/theme/typography";
+
+// At this scale the summary is as large as the body text at its own limit.
+const MAX_SUMMARY_FONT_SCALE = 1.8;
 
 const ArticleIntroduction = ({ article }) => (
     <>
@@ -12,10 +16,19 @@ const ArticleIntroduction = ({ article }) => (
             <Text variant="label" color="accent">
                 {`${calculateReadingTimeMin(article)} min read`}
             </Text>
-            <Text role="heading" variant="title" style={styles.title}>
+            <Text
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.value}
+                style={styles.title}
+            >
                 {article.title}
             </Text>
-            <Text color="textSecondary" style={styles.summary}>
+            <Text
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}
+                style={styles.summary}
+            >
                 {article.summary}
             </Text>
         </View>

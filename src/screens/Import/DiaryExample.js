@@ -4,6 +4,8 @@ import ListGroup from "@/components/ListGroup";
 import Text from "@/components/Text";
 import { SPACING } from "@/theme/metrics";
 
+// The columns cannot stack, so a larger date would break apart.
+const MAX_CELL_FONT_SCALE = 1.2;
 const COLUMN_NAMES = ["date", "bedtime", "wake"];
 const EXAMPLE_ROWS = [
     ["2027-01-12", "23:30", "07:00"],
@@ -15,6 +17,7 @@ const renderRow = (cells, textProps) => (
         {cells.map((cell, index) => (
             <Text
                 key={cell}
+                maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
                 style={index === 0 ? styles.dateCell : styles.timeCell}
                 {...textProps}
             >

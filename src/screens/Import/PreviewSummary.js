@@ -12,7 +12,7 @@ import FileName from "./FileName";
 
 const formatDateRange = (firstDate, lastDate) =>
     [...new Set([firstDate, lastDate])]
-        .map((date) => formatDate(date, "d MMM yyyy"))
+        .map((date) => formatDate(date, "d\u00A0MMM\u00A0yyyy"))
         .join(" – ");
 
 const describeResult = ({ newNights, duplicateRows }) => {

@@ -26,8 +26,8 @@ const StoreStatus = ({ isLoading, onRetry }) => {
                 The store is not available
             </Text>
             <Text color="textSecondary" align="center">
-                Plus cannot be bought right now. The core features stay free, and work
-                without it.
+                Plus cannot be bought right now. The core features are free and keep
+                working.
             </Text>
             <Button variant="tinted" isCompact label="Try again" onPress={onRetry} />
         </Card>

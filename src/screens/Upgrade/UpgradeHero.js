@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Text from "@/components/Text";
@@ -12,14 +12,26 @@ import { RADIUS, SPACING } from "@/theme/metrics";
 
 const PHONE_SKY = { pathHeight: 36, pathDepth: 20, groundHeight: 28 + RADIUS.sheet };
 const TALL_SKY = { pathHeight: 64, pathDepth: 32, groundHeight: 40 + RADIUS.sheet };
+const PORTRAIT_TABLET_SKY = {
+    pathHeight: 200,
+    pathDepth: 80,
+    groundHeight: 100 + RADIUS.sheet
+};
+
+const getSkySize = ({ isWide, isPortrait, isPlus }) => {
+    if (isWide && isPortrait) return PORTRAIT_TABLET_SKY;
+    return isWide || isPlus ? TALL_SKY : PHONE_SKY;
+};
 
 /** The sun sets on the offer and rises, in a taller sky, once Plus is unlocked. */
 const UpgradeHero = ({ tagline, isPlus }) => {
     const insets = useSafeAreaInsets();
     const contentStyle = useContentStyle(true);
     const goBack = useGoBack();
+    const { isWide } = useLayout();
+    const { width, height } = useWindowDimensions();
     const scene = isPlus ? "sunrise" : "afterglow";
-    const sky = useLayout().isWide || isPlus ? TALL_SKY : PHONE_SKY;
+    const sky = getSkySize({ isWide, isPortrait: height > width, isPlus });
 
     return (
         <>

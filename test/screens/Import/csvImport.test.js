@@ -138,6 +138,14 @@ describe("the preview", () => {
         expect(readNights(database)).toEqual([LOGGED_NIGHT]);
     });
 
+    test("skips a row after tomorrow", async () => {
+        await renderWithFile(
+            createPickedFile("diary.csv", "date,bedtime,wake\n2027-04-16,23:30,07:00")
+        );
+
+        expect(screen.getByText("This date is in the future.")).toBeOnTheScreen();
+    });
+
     test("says so when no row is valid", async () => {
         await renderWithFile(
             createPickedFile("diary.csv", "date,bedtime,wake\n2027-02-30,,")
