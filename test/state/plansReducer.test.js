@@ -53,7 +53,9 @@ describe("startPlan", () => {
     test("rejects a startDate after the supported years", async () => {
         const thunk = startPlan({ ...FIELDS, startDate: "2101-01-01" });
 
-        await expect(readPlansAfter(thunk)).rejects.toThrow("by the end of 2100");
+        await expect(readPlansAfter(thunk)).rejects.toThrow(
+            "The year must be from 1900 to 2100."
+        );
     });
 
     test("first completes a plan that has reached its end date", async () => {

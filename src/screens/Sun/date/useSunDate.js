@@ -3,20 +3,15 @@ import { useSelector } from "react-redux";
 
 import { dateSchema } from "@/domain/schemas/fieldSchemas";
 import { getDayBounds, getLocalDate } from "@/domain/time/localTime";
-import { MAX_DATE, MIN_DATE } from "@/domain/time/supportedDates";
 import { usePlusGate } from "@/hooks/usePlusGate";
 import { selectPlaceDate } from "@/state/reducers/placesReducer";
-
-const supportedDateSchema = dateSchema.refine(
-    (date) => date >= MIN_DATE && date <= MAX_DATE
-);
 
 /** Returns { date, rejectedRequest }; rejectedRequest is { reason, date? } or null. */
 const resolveDate = (requestedDate, { today, isPlus, timeZone }) => {
     if (!requestedDate || requestedDate === today) {
         return { date: today, rejectedRequest: null };
     }
-    if (!supportedDateSchema.safeParse(requestedDate).success) {
+    if (!dateSchema.safeParse(requestedDate).success) {
         return { date: today, rejectedRequest: { reason: "invalid" } };
     }
     if (!isPlus) {
