@@ -3,7 +3,7 @@ import { createCycleCalculator, findCycleIndex } from "./solarCycle";
 import { createSunDay } from "./sunDay";
 
 /**
- * Returns the next { type: "sunrise" | "sunset", timestamp, sunDay } whose displayed minute
+ * Returns the next { type: "sunrise" | "sunset", timestamp } whose displayed minute
  * is after timestamp. The search ends within 192 days, the length of polar day at a pole.
  */
 export const findNextSunEvent = (place, timestamp) => {
@@ -16,6 +16,6 @@ export const findNextSunEvent = (place, timestamp) => {
             (name) => sunDay[name] !== null && roundToMinute(sunDay[name]) > timestamp
         );
 
-        if (type) return { type, timestamp: roundToMinute(sunDay[type]), sunDay };
+        if (type) return { type, timestamp: roundToMinute(sunDay[type]) };
     }
 };
