@@ -4,9 +4,11 @@
 //   declination(H) = noonDeclination + H * (declinationSlope + H * declinationCurvature)
 //   timestamp(H)   = noon + H / π * (midnight - noon)
 
+const { cos, sin } = Math;
+
 // Newton's method leaves an error of about step² × cot H / 2, so a step below this value
-// times sin H leaves less than 0.01 s.
-const FINAL_STEP_RAD = 1e-3;
+// times sin H leaves less than 0.1 s.
+const FINAL_STEP_RAD = 4e-3;
 const MAX_ITERATION_COUNT = 40;
 
 /**
@@ -26,13 +28,13 @@ export const solveAltitudeCrossing = (arc, sinAltitude) => {
     for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
         const rate = arc.declinationSlope + hourAngle * arc.declinationCurvature;
         const declination = arc.noonDeclination + hourAngle * rate;
-        const sinDeclination = Math.sin(declination);
-        const cosDeclination = Math.cos(declination);
-        const sinHourAngle = Math.sin(hourAngle);
+        const sinDeclination = sin(declination);
+        const cosDeclination = cos(declination);
+        const sinHourAngle = sin(hourAngle);
         const amplitudeAtLatitude = cosLatitude * cosDeclination;
         const residual =
             sinLatitude * sinDeclination +
-            amplitudeAtLatitude * Math.cos(hourAngle) -
+            amplitudeAtLatitude * cos(hourAngle) -
             sinAltitude;
         const derivative =
             sinLatitude * cosDeclination * rate - amplitudeAtLatitude * sinHourAngle;

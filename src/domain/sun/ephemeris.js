@@ -3,6 +3,8 @@
 import { DAY_MS } from "../time/units";
 import { RADIANS_PER_ARCSECOND, RADIANS_PER_DEGREE, wrapSignedAngle } from "./angles";
 
+const { cos, sin } = Math;
+
 const J2000_TIMESTAMP = Date.UTC(2000, 0, 1, 12);
 const JULIAN_CENTURY_MS = 36525 * DAY_MS;
 
@@ -44,13 +46,13 @@ const calculateGeometricLongitude = (millennia) => {
     let l0 = 175347046;
     for (let index = 0; index < LONGITUDE_TERMS.length; index++) {
         const term = LONGITUDE_TERMS[index];
-        l0 += term.amplitude * Math.cos(term.phase + term.frequency * millennia);
+        l0 += term.amplitude * cos(term.phase + term.frequency * millennia);
     }
     const l1 =
         628331966747 +
-        206059 * Math.cos(2.678235 + 6283.07585 * millennia) +
-        4303 * Math.cos(2.6351 + 12566.1517 * millennia);
-    const l2 = 52919 + 8720 * Math.cos(1.0721 + 6283.0758 * millennia);
+        206059 * cos(2.678235 + 6283.07585 * millennia) +
+        4303 * cos(2.6351 + 12566.1517 * millennia);
+    const l2 = 52919 + 8720 * cos(1.0721 + 6283.0758 * millennia);
 
     return (l0 + millennia * (l1 + millennia * l2)) / 1e8 + Math.PI;
 };
@@ -69,26 +71,24 @@ export const calculateSolarCoordinates = (timestamp) => {
     const lunarNode = (125.04452 - 1934.136261 * centuries) * RADIANS_PER_DEGREE;
     const meanLongitude = (280.4665 + 36000.7698 * centuries) * RADIANS_PER_DEGREE;
     const nutation =
-        (-17.2 * Math.sin(lunarNode) - 1.32 * Math.sin(2 * meanLongitude)) *
-        RADIANS_PER_ARCSECOND;
+        (-17.2 * sin(lunarNode) - 1.32 * sin(2 * meanLongitude)) * RADIANS_PER_ARCSECOND;
     const obliquity =
         (84381.448 -
             46.815 * centuries +
-            9.2 * Math.cos(lunarNode) +
-            0.57 * Math.cos(2 * meanLongitude)) *
+            9.2 * cos(lunarNode) +
+            0.57 * cos(2 * meanLongitude)) *
         RADIANS_PER_ARCSECOND;
 
     // Aberration (25.10), with 1/R ≈ 1 + e cos M.
     const meanAnomaly = (357.52911 + 35999.05029 * centuries) * RADIANS_PER_DEGREE;
-    const aberration =
-        -20.4898 * (1 + 0.0167 * Math.cos(meanAnomaly)) * RADIANS_PER_ARCSECOND;
+    const aberration = -20.4898 * (1 + 0.0167 * cos(meanAnomaly)) * RADIANS_PER_ARCSECOND;
     const longitude = geometricLongitude + nutation + aberration;
 
     // Equatorial coordinates (25.6 and 25.7).
-    const sinLongitude = Math.sin(longitude);
-    const cosObliquity = Math.cos(obliquity);
-    const rightAscension = Math.atan2(cosObliquity * sinLongitude, Math.cos(longitude));
-    const declination = Math.asin(Math.sin(obliquity) * sinLongitude);
+    const sinLongitude = sin(longitude);
+    const cosObliquity = cos(obliquity);
+    const rightAscension = Math.atan2(cosObliquity * sinLongitude, cos(longitude));
+    const declination = Math.asin(sin(obliquity) * sinLongitude);
 
     // Apparent sidereal time (12.4) without its 360° a day is the mean sun's right
     // ascension.

@@ -20,6 +20,3 @@ export const SUNRISE_ALTITUDE_DEG = LIGHT_PHASES[PHASE_INDEX.golden].minAltitude
 // From the surface, the sun near the horizon is this much lower than from the Earth's
 // center (Meeus, chapter 40).
 export const SOLAR_PARALLAX_DEG = 0.0024;
-
-export const getLightPhase = (altitudeDeg) =>
-    LIGHT_PHASES.filter(({ minAltitudeDeg }) => altitudeDeg >= minAltitudeDeg).pop().name;

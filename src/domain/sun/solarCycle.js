@@ -6,8 +6,10 @@ import { FULL_TURN_RAD, RADIANS_PER_DEGREE } from "./angles";
 import { calculateSolarCoordinates } from "./ephemeris";
 import { LIGHT_PHASES, SOLAR_PARALLAX_DEG } from "./lightPhases";
 
+const { cos, sin } = Math;
+
 const SIN_THRESHOLDS = LIGHT_PHASES.slice(1).map(({ minAltitudeDeg }) =>
-    Math.sin((minAltitudeDeg + SOLAR_PARALLAX_DEG) * RADIANS_PER_DEGREE)
+    sin((minAltitudeDeg + SOLAR_PARALLAX_DEG) * RADIANS_PER_DEGREE)
 );
 
 const getMeanNoon = (place, cycleIndex) => (cycleIndex + 0.5 - place.lng / 360) * DAY_MS;
@@ -16,59 +18,66 @@ const getMeanNoon = (place, cycleIndex) => (cycleIndex + 0.5 - place.lng / 360) 
 export const findCycleIndex = (place, timestamp) =>
     Math.floor(timestamp / DAY_MS + place.lng / 360);
 
-/** Returns a function of the day offset from the middle of three daily values (3.3). */
-const createInterpolator = (previous, middle, next) => {
-    const slope = (next - previous) / 2;
-    const curvature = (next + previous) / 2 - middle;
+/** Returns the parabola through three daily values, centered on the middle one (3.3). */
+const fitParabola = (previous, middle, next) => ({
+    middle,
+    slope: (next - previous) / 2,
+    curvature: (next + previous) / 2 - middle
+});
 
-    return (dayOffset) => middle + dayOffset * (slope + dayOffset * curvature);
+const evaluateParabola = ({ middle, slope, curvature }, dayOffset) =>
+    middle + dayOffset * (slope + dayOffset * curvature);
+
+/**
+ * Returns the true transit for the mean transit at meanOffset, both in days from mean noon.
+ * It is earlier by the parabola equationOfTime at that instant.
+ */
+const findTransitOffset = (equationOfTime, meanOffset) => {
+    const estimatedOffset = meanOffset - equationOfTime.middle / FULL_TURN_RAD;
+
+    return meanOffset - evaluateParabola(equationOfTime, estimatedOffset) / FULL_TURN_RAD;
 };
 
 /** Returns the morning and evening arcs of a cycle, as altitudeCrossing.js defines them. */
 const createArcs = (place, meanNoon, previous, current, next) => {
-    const getDeclination = createInterpolator(
+    const declination = fitParabola(
         previous.declination,
         current.declination,
         next.declination
     );
-    const getEquationOfTime = createInterpolator(
+    const equationOfTime = fitParabola(
         previous.equationOfTime,
         current.equationOfTime,
         next.equationOfTime
     );
-    // A true transit precedes the mean transit by the equation of time at that instant.
-    const findTransitOffset = (meanOffset) =>
-        meanOffset -
-        getEquationOfTime(meanOffset - current.equationOfTime / FULL_TURN_RAD) /
-            FULL_TURN_RAD;
-
     const latitude = place.lat * RADIANS_PER_DEGREE;
-    const noonOffset = findTransitOffset(0);
-    const noonDeclination = getDeclination(noonOffset);
+    const sinLatitude = sin(latitude);
+    const cosLatitude = cos(latitude);
+    const noonOffset = findTransitOffset(equationOfTime, 0);
+    const noon = Math.round(meanNoon + noonOffset * DAY_MS);
+    const noonDeclination = evaluateParabola(declination, noonOffset);
+    const noonSlope = declination.slope + 2 * noonOffset * declination.curvature;
+    const sinNoonAltitude = cos(latitude - noonDeclination);
 
-    const createArc = (midnightOffset) => {
-        const midnightDeclination = getDeclination(midnightOffset);
-        const halfwayDeclination = getDeclination((noonOffset + midnightOffset) / 2);
-        const change = midnightDeclination - noonDeclination;
-        const bend = 2 * change - 4 * (halfwayDeclination - noonDeclination);
+    const createArc = (meanMidnightOffset) => {
+        const midnightOffset = findTransitOffset(equationOfTime, meanMidnightOffset);
+        const midnightDeclination = evaluateParabola(declination, midnightOffset);
+        const daysPerRadian = (midnightOffset - noonOffset) / Math.PI;
 
         return {
-            sinLatitude: Math.sin(latitude),
-            cosLatitude: Math.cos(latitude),
-            noon: Math.round(meanNoon + noonOffset * DAY_MS),
+            sinLatitude,
+            cosLatitude,
+            noon,
             midnight: Math.round(meanNoon + midnightOffset * DAY_MS),
-            sinNoonAltitude: Math.cos(latitude - noonDeclination),
-            sinMidnightAltitude: -Math.cos(latitude + midnightDeclination),
+            sinNoonAltitude,
+            sinMidnightAltitude: -cos(latitude + midnightDeclination),
             noonDeclination,
-            declinationSlope: (change - bend) / Math.PI,
-            declinationCurvature: bend / (Math.PI * Math.PI)
+            declinationSlope: noonSlope * daysPerRadian,
+            declinationCurvature: declination.curvature * daysPerRadian * daysPerRadian
         };
     };
 
-    return {
-        morning: createArc(findTransitOffset(-0.5)),
-        evening: createArc(findTransitOffset(0.5))
-    };
+    return { morning: createArc(-0.5), evening: createArc(0.5) };
 };
 
 /** Returns the { start, end } during which the sun is above the altitude, or null. */
@@ -131,8 +140,8 @@ export const createCycleCalculator = (place) => {
         );
         const periods = [{ start: morning.midnight, end: evening.midnight }];
 
-        for (const sinAltitude of SIN_THRESHOLDS) {
-            periods.push(findPeriodAbove(morning, evening, sinAltitude));
+        for (let index = 0; index < SIN_THRESHOLDS.length; index++) {
+            periods.push(findPeriodAbove(morning, evening, SIN_THRESHOLDS[index]));
         }
         return { noon: morning.noon, periods };
     };

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { getLightPhase } from "@/domain/sun/lightPhases";
+import { LIGHT_PHASES } from "@/domain/sun/lightPhases";
 import { findNextSunEvent } from "@/domain/sun/nextSunEvent";
 import { calculatePhaseSegments } from "@/domain/sun/phaseSegments";
 import { calculateSolarPosition } from "@/domain/sun/solarPosition";
@@ -30,6 +30,9 @@ const dates = fc
 
 const checkProperty = (predicate) =>
     fc.assert(fc.property(places, dates, predicate), RUN_OPTIONS);
+
+const getLightPhase = (altitudeDeg) =>
+    LIGHT_PHASES.findLast(({ minAltitudeDeg }) => altitudeDeg >= minAltitudeDeg).name;
 
 const calculateDaySegments = (place, date) => {
     const { start, end } = getDayBounds(date, place.timeZone);
