@@ -5,6 +5,7 @@ import { toClockTime } from "@/domain/time/clockTime";
 import { getDayBounds, resolveLocalTime } from "@/domain/time/localTime";
 import { HOUR_MIN } from "@/domain/time/units";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
+import { TYPOGRAPHY } from "@/theme/typography";
 import { formatHour } from "@/utils/formatTime";
 
 import Text from "../Text";
@@ -12,13 +13,13 @@ import Text from "../Text";
 const HOURS = [6, 12, 18];
 const LABEL_WIDTH = 60;
 
-/** Labels the hours of date below the horizon of a SkyHero, allowing for a clock change. */
-const HourAxis = ({ date, timeZone, horizonY }) => {
+/** Labels the hours of date across its parent, allowing for a clock change. */
+const HourAxis = ({ date, timeZone }) => {
     const hour24 = useSelector(selectHour24);
     const { start, end } = getDayBounds(date, timeZone);
 
     return (
-        <View aria-hidden style={[styles.axis, { top: horizonY + 6 }]}>
+        <View aria-hidden style={styles.axis}>
             {HOURS.map((hour) => {
                 const timestamp = resolveLocalTime(
                     date,
@@ -28,7 +29,12 @@ const HourAxis = ({ date, timeZone, horizonY }) => {
                 const left = `${(100 * (timestamp - start)) / (end - start)}%`;
 
                 return (
-                    <Text key={hour} variant="axis" style={[styles.label, { left }]}>
+                    <Text
+                        key={hour}
+                        variant="axis"
+                        color="textSecondary"
+                        style={[styles.label, { left }]}
+                    >
                         {formatHour(hour, hour24)}
                     </Text>
                 );
@@ -38,13 +44,12 @@ const HourAxis = ({ date, timeZone, horizonY }) => {
 };
 
 const styles = StyleSheet.create({
-    axis: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
+    axis: { height: TYPOGRAPHY.axis.lineHeight },
     label: {
         position: "absolute",
         width: LABEL_WIDTH,
         marginLeft: -LABEL_WIDTH / 2,
-        textAlign: "center",
-        opacity: 0.8
+        textAlign: "center"
     }
 });
 

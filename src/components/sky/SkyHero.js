@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useContentStyle } from "@/hooks/useContentStyle";
@@ -9,27 +9,30 @@ import { ON_SKY_PALETTE } from "@/theme/palettes";
 
 import Sky from "./Sky";
 
-const PATH_DEPTH = 54;
-const VISIBLE_GROUND_HEIGHT = 60;
+const PATH_DEPTH = 38;
+const AXIS_HEIGHT = 24;
+const GROUND_HEIGHT = PATH_DEPTH + AXIS_HEIGHT + RADIUS.sheet;
+// The gap between the children and the highest point of the path.
+const TEXT_CLEARANCE = 28;
 
 /**
  * The hero of a SkyScreen: children in white above the sun's path, so that the path never
- * crosses them at any text size. renderPathOverlay({ horizonY }) draws over the path area.
+ * crosses them at any text size. `axis` lies below the path, and pathOverlay covers both.
  */
-const SkyHero = ({ altitudes, progress, renderPathOverlay, children }) => {
+const SkyHero = ({ altitudes, progress, axis, pathOverlay, children }) => {
     const insets = useSafeAreaInsets();
     const { isWide } = useLayout();
     const contentStyle = useContentStyle(true);
     const pathHeight = isWide ? 104 : 88;
-    const groundHeight = VISIBLE_GROUND_HEIGHT + RADIUS.sheet;
-    const horizonY = SPACING.xl + pathHeight;
+    const brightHeight = pathHeight + TEXT_CLEARANCE;
 
     return (
         <ThemeContext value={ON_SKY_PALETTE}>
             <Sky
                 altitudes={altitudes}
                 progress={progress}
-                groundHeight={groundHeight}
+                groundHeight={GROUND_HEIGHT}
+                brightHeight={brightHeight}
                 pathHeight={pathHeight}
                 pathDepth={PATH_DEPTH}
             />
@@ -41,11 +44,16 @@ const SkyHero = ({ altitudes, progress, renderPathOverlay, children }) => {
             >
                 {children}
             </View>
-            <View style={{ height: horizonY + groundHeight }}>
-                {renderPathOverlay?.({ horizonY })}
+            <View style={[styles.pathArea, { height: brightHeight + GROUND_HEIGHT }]}>
+                {axis}
+                {pathOverlay}
             </View>
         </ThemeContext>
     );
 };
+
+const styles = StyleSheet.create({
+    pathArea: { justifyContent: "flex-end", paddingBottom: RADIUS.sheet + SPACING.xs }
+});
 
 export default SkyHero;

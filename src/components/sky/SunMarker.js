@@ -12,9 +12,21 @@ import { interpolateSamples } from "./sunPathGeometry";
 const GLOW_RADIUS = 84;
 const DISC_RADIUS = 12;
 const RING_RADIUS = 7;
+// The outer part of the glow, which is too faint to affect the contrast of text.
+const GLOW_FRINGE = 8;
 
-/** Draws the sun on its path: a glowing disc above the horizon and a ring below it. */
-const SunMarker = ({ yCoordinates, progress, altitude, width, horizonY }) => {
+const GLOW_STOPS = [
+    { offset: 0, stopColor: SKY_COLORS.sun, stopOpacity: 0.85 },
+    { offset: 0.25, stopColor: SKY_COLORS.sunGlow, stopOpacity: 0.36 },
+    { offset: 0.6, stopColor: SKY_COLORS.sunGlow, stopOpacity: 0.1 },
+    { offset: 1, stopColor: SKY_COLORS.sunGlow, stopOpacity: 0 }
+];
+
+/**
+ * Draws the sun on its path: a glowing disc above the horizon and a ring below it. The glow
+ * shrinks to stay below glowTop, unless that is null.
+ */
+const SunMarker = ({ yCoordinates, progress, altitude, width, horizonY, glowTop }) => {
     const gradientId = useId();
     const positionStyle = useAnimatedStyle(() => ({
         transform: [
@@ -23,43 +35,35 @@ const SunMarker = ({ yCoordinates, progress, altitude, width, horizonY }) => {
         ]
     }));
 
+    const glowScaleStyle = useAnimatedStyle(() => {
+        const y = interpolateSamples(yCoordinates, progress.get());
+        const radius = glowTop === null ? GLOW_RADIUS : y - glowTop + GLOW_FRINGE;
+
+        return { transform: [{ scale: Math.min(1, radius / GLOW_RADIUS) }] };
+    });
+
     return (
         <>
             <View style={[styles.skyClip, { height: horizonY }]}>
                 <AltitudeFade altitude={altitude} hiddenAtDeg={-8} visibleAtDeg={0}>
                     <Animated.View style={[styles.glow, positionStyle]}>
-                        <Svg width={2 * GLOW_RADIUS} height={2 * GLOW_RADIUS}>
-                            <Defs>
-                                <RadialGradient id={gradientId}>
-                                    <Stop
-                                        offset={0}
-                                        stopColor={SKY_COLORS.sun}
-                                        stopOpacity={0.85}
-                                    />
-                                    <Stop
-                                        offset={0.25}
-                                        stopColor={SKY_COLORS.sunGlow}
-                                        stopOpacity={0.36}
-                                    />
-                                    <Stop
-                                        offset={0.6}
-                                        stopColor={SKY_COLORS.sunGlow}
-                                        stopOpacity={0.1}
-                                    />
-                                    <Stop
-                                        offset={1}
-                                        stopColor={SKY_COLORS.sunGlow}
-                                        stopOpacity={0}
-                                    />
-                                </RadialGradient>
-                            </Defs>
-                            <Circle
-                                cx={GLOW_RADIUS}
-                                cy={GLOW_RADIUS}
-                                r={GLOW_RADIUS}
-                                fill={`url(#${gradientId})`}
-                            />
-                        </Svg>
+                        <Animated.View style={glowScaleStyle}>
+                            <Svg width={2 * GLOW_RADIUS} height={2 * GLOW_RADIUS}>
+                                <Defs>
+                                    <RadialGradient id={gradientId}>
+                                        {GLOW_STOPS.map((stop) => (
+                                            <Stop key={stop.offset} {...stop} />
+                                        ))}
+                                    </RadialGradient>
+                                </Defs>
+                                <Circle
+                                    cx={GLOW_RADIUS}
+                                    cy={GLOW_RADIUS}
+                                    r={GLOW_RADIUS}
+                                    fill={`url(#${gradientId})`}
+                                />
+                            </Svg>
+                        </Animated.View>
                     </Animated.View>
                 </AltitudeFade>
             </View>

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSharedValue, withTiming } from "react-native-reanimated";
+import { useSharedValue } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
 import Figure from "@/components/Figure";
@@ -10,13 +10,14 @@ import Text from "@/components/Text";
 import HourAxis from "@/components/sky/HourAxis";
 import SkyButton from "@/components/sky/SkyButton";
 import SkyHero from "@/components/sky/SkyHero";
+import { toProgress } from "@/domain/sun/sunTimeline";
 import { useLayout } from "@/hooks/useLayout";
-import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { useProgressTransition } from "@/hooks/useProgressTransition";
 import { useSunPath } from "@/hooks/useSunPath";
 import { selectCurrentTime } from "@/state/reducers/clockReducer";
 import { selectPlaceDate } from "@/state/reducers/placesReducer";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
-import { CROSS_FADE_DURATION_MS, SPACING } from "@/theme/metrics";
+import { SPACING } from "@/theme/metrics";
 
 import { describeSky } from "./describeSky";
 
@@ -25,32 +26,21 @@ const DashboardHero = ({ place }) => {
     const date = useSelector(selectPlaceDate);
     const hour24 = useSelector(selectHour24);
     const { isWide } = useLayout();
-    const isReducedMotion = useReducedMotion();
-    const { start, end, altitudes } = useSunPath(place, date);
+    const sunPath = useSunPath(place, date);
     const { label, countdown, note } = useMemo(
         () => describeSky(place, now, hour24),
         [place, now, hour24]
     );
-    const dayFraction = (now - start) / (end - start);
-    const progress = useSharedValue(dayFraction);
+    const clockProgress = toProgress(sunPath, now);
+    const progress = useSharedValue(clockProgress);
 
-    useEffect(() => {
-        progress.set(
-            isReducedMotion
-                ? dayFraction
-                : withTiming(dayFraction, { duration: CROSS_FADE_DURATION_MS })
-        );
-    }, [dayFraction, isReducedMotion, progress]);
+    useProgressTransition(progress, clockProgress, date);
 
     return (
         <SkyHero
-            altitudes={altitudes}
+            altitudes={sunPath.altitudes}
             progress={progress}
-            renderPathOverlay={({ horizonY }) =>
-                isWide && (
-                    <HourAxis date={date} timeZone={place.timeZone} horizonY={horizonY} />
-                )
-            }
+            axis={isWide && <HourAxis date={date} timeZone={place.timeZone} />}
         >
             <View style={styles.toolbar}>
                 <View style={styles.placeArea}>

@@ -37,11 +37,8 @@ const SunDetail = ({ place }) => {
         <SkyHero
             altitudes={sunPath.altitudes}
             progress={timeline.progress}
-            renderPathOverlay={({ horizonY }) => (
-                <PathScrubArea timeline={timeline}>
-                    <HourAxis date={date} timeZone={place.timeZone} horizonY={horizonY} />
-                </PathScrubArea>
-            )}
+            axis={<HourAxis date={date} timeZone={place.timeZone} />}
+            pathOverlay={<PathScrubArea timeline={timeline} />}
         >
             <DateToolbar
                 date={date}

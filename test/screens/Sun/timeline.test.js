@@ -126,6 +126,15 @@ describe("the clock", () => {
         expect(getShownTime()).toBe("11:21");
     });
 
+    test("does not run backward through the day at midnight", async () => {
+        await renderTimeline({ now: "2027-04-14T23:59:59+02:00" });
+
+        await advanceTime(1000);
+        await advanceTime(450);
+
+        expect(getShownTime()).toBe("00:00");
+    });
+
     test("leaves a scrubbed time unchanged", async () => {
         await renderTimeline({ now: NOW });
         await performGesture("sun-path-pan", [700, 900]);

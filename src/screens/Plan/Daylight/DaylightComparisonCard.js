@@ -41,7 +41,7 @@ const DaylightComparisonCard = ({ title, icon, place, date, wakeTimes }) => {
                 />
             ))}
             <View style={styles.axis}>
-                <HourAxis date={date} timeZone={place.timeZone} horizonY={0} />
+                <HourAxis date={date} timeZone={place.timeZone} />
             </View>
         </Card>
     );
@@ -50,7 +50,7 @@ const DaylightComparisonCard = ({ title, icon, place, date, wakeTimes }) => {
 const styles = StyleSheet.create({
     header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
     title: { flexGrow: 1 },
-    axis: { height: 20, marginTop: -SPACING.md }
+    axis: { marginTop: -SPACING.sm }
 });
 
 export default DaylightComparisonCard;

@@ -6,7 +6,7 @@ import { useElementSize } from "@/hooks/useElementSize";
 import { useScrubGesture } from "./useScrubGesture";
 
 /** Makes the sun's path draggable. A screen reader adjusts the Scrubber instead. */
-const PathScrubArea = ({ timeline, children }) => {
+const PathScrubArea = ({ timeline }) => {
     const [{ width }, handleLayout] = useElementSize();
     const gesture = useScrubGesture(timeline, { testId: "sun-path", width });
 
@@ -18,9 +18,7 @@ const PathScrubArea = ({ timeline, children }) => {
                 aria-label="The sun’s path through the day. Its times are in the table below."
                 onLayout={handleLayout}
                 style={StyleSheet.absoluteFill}
-            >
-                {children}
-            </View>
+            />
         </GestureDetector>
     );
 };

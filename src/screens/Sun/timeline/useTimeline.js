@@ -1,13 +1,13 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
-import { useSharedValue, withTiming } from "react-native-reanimated";
+import { useSharedValue } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
 import { toProgress } from "@/domain/sun/sunTimeline";
 import { getLocalClockTime, resolveLocalTime } from "@/domain/time/localTime";
+import { useProgressTransition } from "@/hooks/useProgressTransition";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { selectCurrentTime } from "@/state/reducers/clockReducer";
-import { CROSS_FADE_DURATION_MS } from "@/theme/metrics";
 
 import { startSmoothPlayback, startSteppedPlayback } from "./playback";
 
@@ -36,6 +36,7 @@ export const useTimeline = (sunPath, date, timeZone) => {
     const clockProgress = calculateClockProgress(sunPath, date, timeZone, now);
     const progress = useSharedValue(clockProgress);
     const [driver, setDriver] = useState(CLOCK_DRIVER);
+    const isFollowingClock = driver === CLOCK_DRIVER;
 
     const beginScrub = useCallback(() => setDriver(USER_DRIVER), []);
     const followClock = () => setDriver(CLOCK_DRIVER);
@@ -53,15 +54,7 @@ export const useTimeline = (sunPath, date, timeZone) => {
         setDriver({ type: "playback", startProgress: canResume ? position : 0 });
     };
 
-    useEffect(() => {
-        if (driver !== CLOCK_DRIVER) return;
-
-        progress.set(
-            isReducedMotion
-                ? clockProgress
-                : withTiming(clockProgress, { duration: CROSS_FADE_DURATION_MS })
-        );
-    }, [driver, clockProgress, isReducedMotion, progress]);
+    useProgressTransition(progress, isFollowingClock ? clockProgress : null, date);
 
     useEffect(() => {
         if (driver.type !== "playback") return undefined;
@@ -77,7 +70,7 @@ export const useTimeline = (sunPath, date, timeZone) => {
         sunPath,
         progress,
         clockProgress,
-        isFollowingClock: driver === CLOCK_DRIVER,
+        isFollowingClock,
         isPlaying: driver.type === "playback",
         beginScrub,
         followClock,
