@@ -1,4 +1,5 @@
 import {
+    BERLIN,
     LONGYEARBYEN,
     QUITO,
     REYKJAVIK,
@@ -51,6 +52,10 @@ export default [
     createCase("tromso-november", "2027-11-30T11:30:00+01:00", TROMSO),
     createCase("quito", "2027-04-14T07:00:00-05:00", QUITO),
     createCase("sydney", "2027-06-10T17:15:00+10:00", SYDNEY),
+    createCase("long-name", MORNING, {
+        ...BERLIN,
+        name: "Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch 2"
+    }),
     createCase("no-place", MORNING, null, { scenario: "" }),
     createCase("tablet", GOLDEN_HOUR, null, { device: "tablet" })
 ];

@@ -92,8 +92,17 @@ test("a day can have a sunrise and no sunset", () => {
 test("a day without a sunset has no evening twilight", () => {
     expect(listRowTexts(TROMSO, "2027-05-18", "Civil")).toEqual([
         "until 01:01",
-        "None",
-        "Sun stays up · no full darkness before dawn"
+        "Sun stays up",
+        "Lasts through the night"
+    ]);
+});
+
+test("a civil twilight after a sunset does not say that the sun stays up", () => {
+    expect(listRowTexts(REYKJAVIK, "2027-06-21", "Civil")).toEqual([
+        "until 02:55",
+        "from 00:04",
+        "+1 day",
+        "Lasts through the night"
     ]);
 });
 

@@ -6,11 +6,7 @@ import { TYPOGRAPHY } from "@/theme/typography";
 import EventTime from "./EventTime";
 
 const EventCell = ({ label, text, dayOffset, isMissing }) => (
-    <View
-        accessible
-        aria-label={[label, text, dayOffset].filter(Boolean).join(", ")}
-        style={styles.cell}
-    >
+    <View accessible aria-label={[label, text, dayOffset].filter(Boolean).join(", ")}>
         {isMissing ? (
             <Text color="textSecondary" align="right" style={styles.missing}>
                 {text}
@@ -27,7 +23,6 @@ const EventCell = ({ label, text, dayOffset, isMissing }) => (
 );
 
 const styles = StyleSheet.create({
-    cell: { flex: 1 },
     missing: { fontSize: TYPOGRAPHY.caption.fontSize }
 });
 

@@ -14,6 +14,7 @@ import EventRow from "./EventRow";
 import TableRow from "./TableRow";
 import { describeEventRows } from "./describeEventRows";
 
+const HEADING_PROPS = { variant: "label", color: "textSecondary" };
 const HORIZON_NOTE =
     "Times are approximate and assume a free horizon. Hills, buildings and weather can shift them.";
 
@@ -27,25 +28,25 @@ const formatFooter = (date, timeZone) => {
 const EventTable = ({ place, date, sunDay }) => {
     const hour24 = useSelector(selectHour24);
     const rows = describeEventRows(sunDay, { date, timeZone: place.timeZone, hour24 });
-    const headingProps = {
-        variant: "label",
-        color: "textSecondary",
-        style: styles.heading
-    };
 
     return (
         <ListGroup footer={formatFooter(date, place.timeZone)}>
             <TableRow
                 header={
-                    <Text role="heading" {...headingProps}>
+                    <Text
+                        role="heading"
+                        numberOfLines={1}
+                        style={styles.placeName}
+                        {...HEADING_PROPS}
+                    >
                         {place.name}
                     </Text>
                 }
             >
-                <Text align="right" {...headingProps}>
+                <Text align="right" {...HEADING_PROPS}>
                     Morning
                 </Text>
-                <Text align="right" {...headingProps}>
+                <Text align="right" {...HEADING_PROPS}>
                     Evening
                 </Text>
             </TableRow>
@@ -57,7 +58,7 @@ const EventTable = ({ place, date, sunDay }) => {
 };
 
 const styles = StyleSheet.create({
-    heading: { flex: 1 }
+    placeName: { flex: 1 }
 });
 
 export default memo(EventTable);

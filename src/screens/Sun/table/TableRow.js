@@ -1,3 +1,4 @@
+import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -9,7 +10,10 @@ const HEADER_WIDTH = 122;
 const CELLS_WIDTH_24_HOUR = 164;
 const CELLS_WIDTH_12_HOUR = 188;
 
-/** Puts children beside `header`, or below it when the table is too narrow for both. */
+/**
+ * Puts children in equal columns beside `header`, or below it when the table is too narrow
+ * for both. At large text each child has a line of its own.
+ */
 const TableRow = ({ header, footer, children }) => {
     const { isLargeText } = useLayout();
     const hour24 = useSelector(selectHour24);
@@ -21,7 +25,13 @@ const TableRow = ({ header, footer, children }) => {
                 <View style={[styles.header, isLargeText && styles.fullWidth]}>
                     {header}
                 </View>
-                <View style={[styles.cells, { flexBasis: cellsWidth }]}>{children}</View>
+                <View style={[styles.cells, { flexBasis: cellsWidth }]}>
+                    {Children.map(children, (cell) => (
+                        <View style={isLargeText ? styles.fullWidth : styles.cell}>
+                            {cell}
+                        </View>
+                    ))}
+                </View>
             </View>
             {footer}
         </View>
@@ -46,8 +56,10 @@ const styles = StyleSheet.create({
         minWidth: 0
     },
     fullWidth: { flexBasis: "100%" },
+    cell: { flex: 1 },
     cells: {
         flexDirection: "row",
+        flexWrap: "wrap",
         gap: SPACING.xs,
         flexGrow: 8,
         minWidth: 0

@@ -16,6 +16,8 @@ const BANDS = [
     }
 ];
 
+const NO_DARKNESS_NOTE = "Sun stays up · no full darkness";
+
 const getFullTitle = ({ title, isTwilight }) =>
     isTwilight ? `${title} twilight` : title;
 
@@ -41,7 +43,7 @@ const joinDayOffsets = (startOffset, endOffset) => {
 };
 
 const describeInterval = (interval, context) => {
-    if (!interval) return { text: "None", isMissing: true };
+    if (!interval) return { text: "Sun stays up", isMissing: true };
     if (interval.start === null && interval.end === null) return { text: "All day" };
     if (interval.start === null) return describeTime(interval.end, context, "until ");
     if (interval.end === null) return describeTime(interval.start, context, "from ");
@@ -61,18 +63,21 @@ const describeOpenEnds = (band, morning, evening) => {
     const isEveningOpen = evening?.end === null;
 
     if (!isMorningOpen && !isEveningOpen) return null;
-    if (!band.isTwilight) return "Lasts through the night";
 
-    const note = "Sun stays up · no full darkness";
-    if (isMorningOpen && isEveningOpen) return note;
-    return `${note} ${isMorningOpen ? "before dawn" : "after dusk"}`;
+    // For a lighter band, the next row names the altitude that the sun does not reach.
+    if (band.name !== "astronomical") return "Lasts through the night";
+    if (isMorningOpen && isEveningOpen) return NO_DARKNESS_NOTE;
+
+    return `${NO_DARKNESS_NOTE} ${isMorningOpen ? "before dawn" : "after dusk"}`;
 };
 
 const describeAbsence = (band, type) => {
     const subject = getFullTitle(band).toLowerCase();
 
     if (type === "staysBelow") return `Sun stays down · no ${subject}`;
-    return `Sun stays up · no ${band.name === "astronomical" ? "full darkness" : subject}`;
+    return band.name === "astronomical"
+        ? NO_DARKNESS_NOTE
+        : `Sun stays up · no ${subject}`;
 };
 
 const describeBand = (band, sunDay, context) => {
