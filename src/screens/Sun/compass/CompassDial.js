@@ -1,21 +1,24 @@
-import Svg, { Circle, G, Line, Polyline, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, G, Line, Path, Polyline, Text as SvgText } from "react-native-svg";
 
 import { useTheme } from "@/hooks/useTheme";
 import { PHASE_COLORS } from "@/theme/colors";
 import { FONTS, TYPOGRAPHY } from "@/theme/typography";
+import { createTickPath, listTurns } from "@/utils/circleGeometry";
 
 import {
     CENTER,
-    HORIZON_RADIUS,
+    HORIZON,
     VIEW_BOX,
-    createRadialLine,
+    createRay,
     projectBearing,
     projectPosition
 } from "./compassGeometry";
 
 const CARDINAL_POINTS = ["N", "E", "S", "W"];
-const TICK_AZIMUTHS = Array.from({ length: 24 }, (_, index) => index * 15);
-const LABEL_RADIUS = HORIZON_RADIUS + 13;
+const TICK_LENGTH = 4;
+const MINOR_TICK_PATH = createTickPath(HORIZON, listTurns(24), TICK_LENGTH);
+const MAJOR_TICK_PATH = createTickPath(HORIZON, listTurns(4), TICK_LENGTH);
+const LABEL_RADIUS = HORIZON.radius + 13;
 const LABEL_BASELINE_OFFSET = 4;
 
 /** Draws a calculateSunCourse result on a compass rose. */
@@ -31,18 +34,12 @@ const CompassDial = ({ course }) => {
             <Circle
                 cx={CENTER}
                 cy={CENTER}
-                r={HORIZON_RADIUS}
+                r={HORIZON.radius}
                 fill={theme.background}
                 stroke={theme.border}
             />
-            {TICK_AZIMUTHS.map((azimuth) => (
-                <Line
-                    key={azimuth}
-                    {...createRadialLine(azimuth, HORIZON_RADIUS - 4, HORIZON_RADIUS)}
-                    stroke={theme.textSecondary}
-                    opacity={azimuth % 90 === 0 ? 1 : 0.35}
-                />
-            ))}
+            <Path d={MINOR_TICK_PATH} stroke={theme.textSecondary} opacity={0.35} />
+            <Path d={MAJOR_TICK_PATH} stroke={theme.textSecondary} />
             {CARDINAL_POINTS.map((point, index) => {
                 const { x, y } = projectBearing(index * 90, LABEL_RADIUS);
 
@@ -71,7 +68,7 @@ const CompassDial = ({ course }) => {
                 />
             )}
             {eventAzimuths.map((azimuth) => {
-                const ray = createRadialLine(azimuth, 0, HORIZON_RADIUS);
+                const ray = createRay(azimuth, HORIZON.radius);
 
                 return (
                     <G key={azimuth}>

@@ -6,17 +6,11 @@ import { useTheme } from "@/hooks/useTheme";
 import { PHASE_COLORS } from "@/theme/colors";
 
 import { useSunSample } from "../timeline/useSunSample";
-import {
-    CENTER,
-    HORIZON_RADIUS,
-    VIEW_BOX,
-    createRadialLine,
-    projectPosition
-} from "./compassGeometry";
+import { CENTER, HORIZON, VIEW_BOX, createRay, projectPosition } from "./compassGeometry";
 
 // The height, in view box units, of the object whose shadow is drawn.
 const GNOMON_HEIGHT = 16;
-const MAX_SHADOW_LENGTH = HORIZON_RADIUS - 8;
+const MAX_SHADOW_LENGTH = HORIZON.radius - 8;
 
 /** Draws the sun and its shadow over a CompassDial; below the horizon the sun is a ring. */
 const CompassSun = () => {
@@ -35,9 +29,8 @@ const CompassSun = () => {
         >
             {isSunUp && (
                 <Line
-                    {...createRadialLine(
+                    {...createRay(
                         sample.azimuth + 180,
-                        0,
                         Math.min(shadowRatio * GNOMON_HEIGHT, MAX_SHADOW_LENGTH)
                     )}
                     stroke={theme.textSecondary}

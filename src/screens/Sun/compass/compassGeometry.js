@@ -1,25 +1,22 @@
-import { RADIANS_PER_DEGREE } from "@/domain/sun/angles";
+import { getCirclePoint } from "@/utils/circleGeometry";
 
 const SIZE = 156;
 
 export const VIEW_BOX = `0 0 ${SIZE} ${SIZE}`;
 export const CENTER = SIZE / 2;
-export const HORIZON_RADIUS = 58;
+export const HORIZON = { center: CENTER, radius: 58 };
 
 /** Returns the { x, y } at `radius` from the center toward azimuthDeg; north is up. */
-export const projectBearing = (azimuthDeg, radius) => ({
-    x: CENTER + radius * Math.sin(azimuthDeg * RADIANS_PER_DEGREE),
-    y: CENTER - radius * Math.cos(azimuthDeg * RADIANS_PER_DEGREE)
-});
+export const projectBearing = (azimuthDeg, radius) =>
+    getCirclePoint({ center: CENTER, radius }, azimuthDeg / 360);
 
 /** Projects the sky from above: the zenith is the center and the horizon is the rim. */
 export const projectPosition = ({ altitude, azimuth }) =>
-    projectBearing(azimuth, HORIZON_RADIUS * (1 - Math.max(0, altitude) / 90));
+    projectBearing(azimuth, HORIZON.radius * (1 - Math.max(0, altitude) / 90));
 
-/** Returns the props of an SVG line toward azimuthDeg between two radii. */
-export const createRadialLine = (azimuthDeg, innerRadius, outerRadius) => {
-    const inner = projectBearing(azimuthDeg, innerRadius);
-    const outer = projectBearing(azimuthDeg, outerRadius);
+/** Returns the props of an SVG line from the center toward azimuthDeg. */
+export const createRay = (azimuthDeg, length) => {
+    const { x, y } = projectBearing(azimuthDeg, length);
 
-    return { x1: inner.x, y1: inner.y, x2: outer.x, y2: outer.y };
+    return { x1: CENTER, y1: CENTER, x2: x, y2: y };
 };

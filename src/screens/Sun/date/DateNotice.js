@@ -2,12 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import Button from "@/components/Button";
 import Notice from "@/components/Notice";
-import { getYear } from "@/domain/time/calendarDate";
-import { MAX_DATE, MIN_DATE } from "@/domain/time/supportedDates";
+import { MAX_YEAR, MIN_YEAR } from "@/domain/time/supportedDates";
 import { SPACING } from "@/theme/metrics";
 import { formatDate } from "@/utils/formatDate";
 
-const YEAR_RANGE = `from ${getYear(MIN_DATE)} to ${getYear(MAX_DATE)}`;
+const YEAR_RANGE = `from ${MIN_YEAR} to ${MAX_YEAR}`;
 
 /** Explains why today is shown in place of the rejectedRequest of useSunDate. */
 const DateNotice = ({ request, onUnlock, onDismiss }) => {
