@@ -10,6 +10,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import Icon from "@/components/Icon";
 import SwitchRow from "@/components/SwitchRow";
+import { useLayout } from "@/hooks/useLayout";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useTheme } from "@/hooks/useTheme";
 import { CARD_DEFINITIONS } from "@/screens/Dashboard/cardDefinitions";
@@ -39,10 +40,11 @@ const CardRow = ({
     onVisibilityChange
 }) => {
     const theme = useTheme();
+    const { isLargeText } = useLayout();
     const isReducedMotion = useReducedMotion();
     const { name, icon } = CARD_DEFINITIONS[cardId];
     const index = cardOrder.indexOf(cardId);
-    const pitch = height + SPACING.sm;
+    const rowStride = height + SPACING.sm;
     // The row's top while it is dragged, otherwise null.
     const dragY = useSharedValue(null);
 
@@ -51,24 +53,25 @@ const CardRow = ({
         .minDistance(0)
         .onUpdate(({ translationY }) => {
             const y = clamp(
-                index * pitch + translationY,
+                index * rowStride + translationY,
                 0,
-                (cardOrder.length - 1) * pitch
+                (cardOrder.length - 1) * rowStride
             );
-            const targetIndex = Math.round(y / pitch);
+            const targetIndex = Math.round(y / rowStride);
 
             dragY.set(y);
             if (displayedOrder.get()[targetIndex] !== cardId) {
                 displayedOrder.set(moveCard(cardOrder, cardId, targetIndex));
             }
         })
-        .onEnd(() => {
+        .onEnd((_, isCompleted) => {
             dragY.set(null);
-            scheduleOnRN(onReorder, displayedOrder.get());
+            if (isCompleted) scheduleOnRN(onReorder, displayedOrder.get());
+            else displayedOrder.set(cardOrder);
         });
 
     const positionStyle = useAnimatedStyle(() => {
-        const restingY = displayedOrder.get().indexOf(cardId) * pitch;
+        const restingY = displayedOrder.get().indexOf(cardId) * rowStride;
         const duration = isReducedMotion ? 0 : SHIFT_DURATION_MS;
         const isDragged = dragY.get() !== null;
 
@@ -109,7 +112,7 @@ const CardRow = ({
             <View style={styles.content}>
                 <SwitchRow
                     title={name}
-                    icon={icon}
+                    icon={isLargeText ? undefined : icon}
                     iconColor={isVisible ? "accent" : "textSecondary"}
                     isOn={isVisible}
                     onChange={onVisibilityChange}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import {
     fireGestureHandler,
     getByGestureTestId
@@ -48,6 +49,22 @@ test("stores the order after a drag", async () => {
         "lastNight",
         "today"
     ]);
+});
+
+test("keeps the order after a cancelled drag", async () => {
+    const { database } = await renderCustomize();
+
+    await act(async () => {
+        fireGestureHandler(getByGestureTestId("drag-today"), [
+            { translationY: 0 },
+            { translationY: 10 },
+            { translationY: 150 },
+            { state: State.CANCELLED }
+        ]);
+    });
+    await advanceTime(0);
+
+    expect(readUserData(database).settings.cardOrder).toEqual(DEFAULT_CARD_ORDER);
 });
 
 test("stores the order after a screen-reader action", async () => {
