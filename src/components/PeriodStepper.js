@@ -11,6 +11,9 @@ import PickerDialog from "./PickerDialog";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
+// Keeps "September 2027" on one line between the arrows on a phone.
+const MAX_TITLE_FONT_SCALE = 1.25;
+
 /**
  * Moves through the supported calendar, which needs Plus. unit is "year" or "month", and the
  * period runs from firstDate to lastDate. onStep receives −1 or 1; onPick receives a date.
@@ -33,7 +36,12 @@ const PeriodStepper = ({ unit, text, firstDate, lastDate, onStep, onPick }) => {
                 onPress={() => requirePlus("dates", () => setIsPickerOpen(true))}
                 style={styles.title}
             >
-                <Text variant="heading" align="center" style={styles.text}>
+                <Text
+                    variant="heading"
+                    align="center"
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                    style={styles.text}
+                >
                     {text}
                 </Text>
                 <Icon
@@ -67,6 +75,7 @@ const styles = StyleSheet.create({
     // The margins align the icons, not their touch targets, with a card's padding.
     row: {
         flexDirection: "row",
+        alignItems: "center",
         justifyContent: "space-between",
         marginHorizontal: -SPACING.md,
         marginVertical: -SPACING.sm
@@ -77,7 +86,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         gap: 6,
         minHeight: TOUCH_TARGET_SIZE,
-        paddingHorizontal: SPACING.md
+        paddingHorizontal: SPACING.xs
     },
     text: { flexShrink: 1 }
 });

@@ -5,9 +5,13 @@ export const SOLSTICE_DAY_LABELS = { longest: "Longest day", shortest: "Shortest
 
 /** Returns "6 h 12 min gained since 21 December" for a calculateSolsticeProgress result. */
 export const formatSolsticeChange = ({ previous, changeMin }, datePattern) => {
-    const dateText = formatDate(previous.date, datePattern);
+    // No-break spaces make a narrow card wrap before "since".
+    const sinceText = `since ${formatDate(previous.date, datePattern)}`.replace(
+        / /g,
+        "\u00A0"
+    );
     const amountMin = Math.round(Math.abs(changeMin));
 
-    if (amountMin === 0) return `No change since ${dateText}`;
-    return `${formatDuration(amountMin)} ${changeMin > 0 ? "gained" : "lost"} since ${dateText}`;
+    if (amountMin === 0) return `No change ${sinceText}`;
+    return `${formatDuration(amountMin)} ${changeMin > 0 ? "gained" : "lost"} ${sinceText}`;
 };

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Columns from "@/components/layout/Columns";
 import { useLayout } from "@/hooks/useLayout";
@@ -7,11 +7,17 @@ import { groupCardRows } from "@/utils/groupCardRows";
 
 import { CARD_DEFINITIONS } from "./cardDefinitions";
 
+// Below this window width, each of two columns is as narrow as a small phone.
+const MIN_WIDE_PAIRING_WIDTH = 820;
+
 const CardGrid = ({ cardIds, place, date }) => {
-    const { isLargeText } = useLayout();
+    const { width } = useWindowDimensions();
+    const { isWide, isNarrow, isLargeText } = useLayout();
+    const isColumnNarrow = isWide ? width < MIN_WIDE_PAIRING_WIDTH : isNarrow;
+    const canPairCards = !isColumnNarrow && !isLargeText;
     const rows = groupCardRows(
         cardIds,
-        (cardId) => !isLargeText && CARD_DEFINITIONS[cardId].isCompact
+        (cardId) => canPairCards && CARD_DEFINITIONS[cardId].isCompact
     );
 
     const renderCard = (cardId) => {

@@ -58,12 +58,13 @@ const MonthRow = ({ row, timeZone, isToday }) => {
                     style={tableStyles.lengthCell}
                 />
             </View>
-            <PhaseBar segments={row.segments} height={4} />
+
             {clockChange && (
                 <Text variant="label" color="accent">
                     {clockChange}
                 </Text>
             )}
+            <PhaseBar segments={row.segments} height={4} />
         </Touchable>
     );
 };

@@ -1,5 +1,6 @@
 import { formatDate } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
+import { formatClockDirection } from "@/utils/formatEvent";
 import { formatMissingSunEvent } from "@/utils/formatSun";
 import { formatDayOffset, formatTime } from "@/utils/formatTime";
 
@@ -29,7 +30,7 @@ const describeEvent = ({ date, sunDay }, eventName, timeZone, hour24) => {
 };
 
 const describeClockChange = (shiftMin) =>
-    `Clocks go ${shiftMin > 0 ? "forward" : "back"} ${formatDuration(Math.abs(shiftMin))}`;
+    `${formatClockDirection(shiftMin)} ${formatDuration(Math.abs(shiftMin))}`;
 
 /**
  * Returns the texts of a row of calculateMonthTable: { label, text, note } for each of

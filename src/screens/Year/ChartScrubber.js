@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { clamp } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useElementSize } from "@/hooks/useElementSize";
@@ -35,7 +36,7 @@ const ChartScrubber = ({
         const handleTouch = ({ x }) => {
             "worklet";
             const columnIndex = Math.floor((x / width) * itemCount);
-            const nextIndex = Math.min(itemCount - 1, Math.max(0, columnIndex));
+            const nextIndex = clamp(columnIndex, 0, itemCount - 1);
             if (nextIndex === sharedIndex.get()) return;
 
             sharedIndex.set(nextIndex);
@@ -55,7 +56,7 @@ const ChartScrubber = ({
     const handleAccessibilityAction = ({ nativeEvent }) => {
         const { step } = actions.find(({ name }) => name === nativeEvent.actionName);
 
-        selectIndex(Math.min(itemCount - 1, Math.max(0, index + step)));
+        selectIndex(clamp(index + step, 0, itemCount - 1));
     };
 
     return (

@@ -1,23 +1,21 @@
 import { useMemo } from "react";
 
 import DashboardCard from "@/components/DashboardCard";
-import Figure from "@/components/Figure";
 import Text from "@/components/Text";
+import DayCountdownFigure from "@/components/events/DayCountdownFigure";
 import { countDaysBetween } from "@/domain/time/calendarDate";
 import { calculateSolsticeProgress } from "@/domain/year/solsticeDays";
 import { formatDate } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
-import { formatCount } from "@/utils/formatNumber";
 import { SOLSTICE_DAY_LABELS, formatSolsticeChange } from "@/utils/formatSolstice";
 
-const NO_BREAK_SPACE = "\u00A0";
-const DATE_PATTERN = `d${NO_BREAK_SPACE}MMM`;
+const DATE_PATTERN = "d MMM";
 
 const SolsticeCard = ({ place, date }) => {
     const progress = useMemo(() => calculateSolsticeProgress(place, date), [place, date]);
     const { next } = progress;
-    const dayCount = countDaysBetween(date, next.date);
-    const dayLengthText = formatDuration(next.dayLengthMin).replace(/ /g, NO_BREAK_SPACE);
+    const dayLengthText =
+        next.dayLengthMin === 0 ? "no daylight" : formatDuration(next.dayLengthMin);
 
     return (
         <DashboardCard
@@ -25,7 +23,7 @@ const SolsticeCard = ({ place, date }) => {
             icon="calendar"
             href="/year"
         >
-            <Figure>{dayCount === 0 ? "Today" : formatCount(dayCount, "day")}</Figure>
+            <DayCountdownFigure dayCount={countDaysBetween(date, next.date)} />
             <Text variant="caption" color="textSecondary">
                 {`${formatDate(next.date, DATE_PATTERN)} · ${dayLengthText}`}
             </Text>

@@ -8,6 +8,7 @@ import PhaseBar from "@/components/PhaseBar";
 import Text from "@/components/Text";
 import { calculateSunDays } from "@/domain/sun/sunDay";
 import { addDays } from "@/domain/time/calendarDate";
+import { useLayout } from "@/hooks/useLayout";
 import { useSunPath } from "@/hooks/useSunPath";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { SPACING } from "@/theme/metrics";
@@ -26,15 +27,20 @@ const formatDayLengthChange = (changeMin) => {
 
 const TodayCard = ({ place, date }) => {
     const hour24 = useSelector(selectHour24);
+    const { isLargeText } = useLayout();
     const { segments } = useSunPath(place, date);
     const [yesterday, today] = useMemo(
         () => calculateSunDays(place, addDays(date, -1), 2),
         [place, date]
     );
 
+    // On a polar date the two sentences wrap, so that the three columns stay in one row.
+    const eventRowStyle = [styles.row, today.polar !== "none" && styles.singleLine];
+
     const renderEvent = (label, timestamp) => (
         <LabeledFigure
             label={label}
+            style={timestamp === null && styles.missingEvent}
             value={
                 timestamp === null
                     ? formatMissingSunEvent(today)
@@ -50,13 +56,13 @@ const TodayCard = ({ place, date }) => {
 
     return (
         <DashboardCard title="Today" icon="sunny" href="/sun">
-            <View style={styles.row}>
+            <View style={isLargeText ? styles.stack : eventRowStyle}>
                 {renderEvent("Sunrise", today.sunrise)}
                 {renderEvent("Solar noon", today.solarNoon)}
                 {renderEvent("Sunset", today.sunset)}
             </View>
             <PhaseBar segments={segments} style={styles.bar} />
-            <View style={[styles.row, styles.baseline]}>
+            <View style={[styles.row, styles.footer]}>
                 <Text variant="bodyStrong">
                     {today.polar === "polarNight"
                         ? "No daylight"
@@ -73,11 +79,15 @@ const TodayCard = ({ place, date }) => {
 const styles = StyleSheet.create({
     row: {
         flexDirection: "row",
+
         flexWrap: "wrap",
         justifyContent: "space-between",
         columnGap: SPACING.sm
     },
-    baseline: { alignItems: "baseline" },
+    singleLine: { flexWrap: "nowrap" },
+    stack: { gap: SPACING.sm },
+    missingEvent: { flexShrink: 1 },
+    footer: { alignItems: "baseline" },
     bar: { marginVertical: SPACING.md }
 });
 

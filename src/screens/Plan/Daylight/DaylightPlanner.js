@@ -43,7 +43,10 @@ const DaylightPlanner = () => {
                 <>
                     <GradientCard variant="dawn">
                         <View accessible>
-                            <Text variant="label">{`Daylight left today in ${place.name}`}</Text>
+                            <Text
+                                variant="label"
+                                numberOfLines={2}
+                            >{`Daylight left today in ${place.name}`}</Text>
                             <RemainingDaylightSummary
                                 place={place}
                                 date={today}

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     },
     // The margins align the icons, not their touch targets, with the card's padding.
     star: { marginLeft: -SPACING.md },
-    actions: { flexDirection: "row", marginRight: -SPACING.sm },
+    actions: { flexDirection: "row", marginLeft: "auto", marginRight: -SPACING.sm },
     time: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: "center" }
 });
 
