@@ -31,7 +31,7 @@ const renderReminderSync = async (data, storeOptions) => {
 
     await store.dispatch(refreshEntitlement());
 
-    const wrapper = ({ children }) => (
+    const Providers = ({ children }) => (
         <ServicesContext value={services}>
             <Provider store={store}>
                 <SetToastContext value={showToast}>{children}</SetToastContext>
@@ -39,7 +39,7 @@ const renderReminderSync = async (data, storeOptions) => {
         </ServicesContext>
     );
     const mountHook = async () => {
-        renderHook(useReminderSync, { wrapper });
+        renderHook(useReminderSync, { wrapper: Providers });
         await advanceTime(0);
     };
     await mountHook();

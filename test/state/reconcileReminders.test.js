@@ -20,8 +20,8 @@ const createReminderStore = async ({ data, ...options } = {}) => {
         database,
         notifier: services.notifier,
         onPermissionLost,
-        runReconciliation: (options) =>
-            store.dispatch(reconcileReminders({ onPermissionLost, ...options }))
+        runReconciliation: (runOptions) =>
+            store.dispatch(reconcileReminders({ onPermissionLost, ...runOptions }))
     };
 };
 
