@@ -157,10 +157,18 @@ describe("a purchase", () => {
         const { store, rejectWrites } = await createTestStore();
         rejectWrites();
 
-        await expect(store.dispatch(purchaseProduct("plus.monthly"))).rejects.toThrow();
+        await store.dispatch(purchaseProduct("plus.monthly"));
 
         expect(selectIsPlus(store.getState())).toBe(true);
     });
+});
+
+test("a restore succeeds even if the cache cannot be written", async () => {
+    const { store, services, rejectWrites } = await createTestStore();
+    services.billing.restore = async () => createLifetimeEntitlement();
+    rejectWrites();
+
+    expect(await store.dispatch(restorePurchases())).toBe("restored");
 });
 
 test("a failed restore keeps the cached entitlement", async () => {

@@ -20,7 +20,7 @@ const listSections = ({ invalidRows, duplicateRows }) =>
             title: "Skipped: already in your log",
             data: duplicateRows,
             describeRow: (row) =>
-                `The night ending ${formatDate(row.date, "d MMM yyyy")} is already logged.`
+                `The night to ${formatDate(row.date, "d MMM yyyy")} is already logged.`
         }
     ].filter(({ data }) => data.length > 0);
 

@@ -31,6 +31,14 @@ const cacheEntitlement =
         writeEntitlement(database, entitlement);
     };
 
+const applyTransactionResult = (storeAnswer) => (dispatch) => {
+    try {
+        dispatch(cacheEntitlement(storeAnswer));
+    } catch {
+        // The transaction itself succeeded. The next refresh retries and reports the write.
+    }
+};
+
 export const refreshEntitlement =
     () =>
     async (dispatch, getState, { billing }) => {
@@ -52,7 +60,7 @@ export const purchaseProduct =
         if (!storeAnswer) return "cancelled";
         if (!storeAnswer.plus) return "pending";
 
-        dispatch(cacheEntitlement(storeAnswer));
+        dispatch(applyTransactionResult(storeAnswer));
         return "purchased";
     };
 
@@ -60,7 +68,7 @@ export const purchaseProduct =
 export const restorePurchases =
     () =>
     async (dispatch, getState, { billing }) => {
-        dispatch(cacheEntitlement(await billing.restore()));
+        dispatch(applyTransactionResult(await billing.restore()));
 
         return selectIsPlus(getState()) ? "restored" : "nothingToRestore";
     };
