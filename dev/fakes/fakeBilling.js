@@ -11,14 +11,16 @@ const PRODUCTS = [
 
 const PERIOD_DAYS = { monthly: 30, yearly: 365 };
 
-const createEntitlement = ({ id, kind }) => ({
+const createEntitlement = ({ id, kind, trialDays }) => ({
     plus: true,
     productId: id,
     kind,
     expiresAt:
         kind === "lifetime"
             ? null
-            : new Date(Date.now() + PERIOD_DAYS[kind] * DAY_MS).toISOString()
+            : new Date(
+                  Date.now() + (trialDays || PERIOD_DAYS[kind]) * DAY_MS
+              ).toISOString()
 });
 
 export const createLifetimeEntitlement = () => createEntitlement(PRODUCTS[2]);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "@/hooks/useLayout";
 import { BUTTON_HEIGHT, SPACING } from "@/theme/metrics";
 
 import Icon from "./Icon";
@@ -25,6 +26,7 @@ const ListRow = ({
     accessoryIcon = onPress && !control ? "chevron-forward" : null,
     ...contentProps
 }) => {
+    const { isLargeText } = useLayout();
     const Content = onPress ? Touchable : View;
     const trailingIcon = isLocked ? "lock-closed" : accessoryIcon;
     const label = [title, subtitle, value, isLocked && "needs Plus"]
@@ -41,8 +43,8 @@ const ListRow = ({
                 {...contentProps}
             >
                 {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
-                <View style={styles.texts}>
-                    <View style={styles.titles}>
+                <View style={[styles.texts, !isLargeText && styles.inlineTexts]}>
+                    <View style={!isLargeText && styles.inlineTitles}>
                         <Text variant={subtitle ? "bodyStrong" : "body"}>{title}</Text>
                         {subtitle && (
                             <Text variant="caption" color="textSecondary">
@@ -51,7 +53,10 @@ const ListRow = ({
                         )}
                     </View>
                     {value && (
-                        <Text color="textSecondary" align="right" style={styles.value}>
+                        <Text
+                            color="textSecondary"
+                            style={!isLargeText && styles.inlineValue}
+                        >
                             {value}
                         </Text>
                     )}
@@ -76,9 +81,10 @@ const styles = StyleSheet.create({
         minHeight: BUTTON_HEIGHT,
         paddingVertical: SPACING.md
     },
-    texts: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md },
-    titles: { flex: 1 },
-    value: { maxWidth: "60%" }
+    texts: { flex: 1 },
+    inlineTexts: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+    inlineTitles: { flex: 1 },
+    inlineValue: { maxWidth: "60%", textAlign: "right" }
 });
 
 export default ListRow;

@@ -7,6 +7,7 @@ import EventRow from "@/components/events/EventRow";
 import Columns from "@/components/layout/Columns";
 import Screen from "@/components/layout/Screen";
 import StackHeader from "@/components/layout/StackHeader";
+import { SEASON_MODE_OPTIONS } from "@/components/seasons/seasonModeOptions";
 import { isSeasonStart } from "@/domain/events/upcomingEvents";
 import { SEASON_NAMES } from "@/domain/seasons/seasons";
 import { useGuardedDispatch } from "@/hooks/useGuardedDispatch";
@@ -19,11 +20,6 @@ import {
 } from "@/state/selectors/eventSelectors";
 
 import SeasonCompass from "./SeasonCompass";
-
-const MODE_OPTIONS = [
-    { value: "astronomical", label: "Astronomical" },
-    { value: "meteorological", label: "Meteorological" }
-];
 
 const MODE_EXPLANATIONS = {
     astronomical: "Astronomical seasons begin at the solstices and equinoxes.",
@@ -57,7 +53,7 @@ const SeasonsScreen = () => {
         <Screen hasColumns header={header}>
             <SegmentedControl
                 label="Kind of seasons"
-                options={MODE_OPTIONS}
+                options={SEASON_MODE_OPTIONS}
                 value={seasonMode}
                 onChange={(mode) => guardedDispatch(updateSettings({ seasonMode: mode }))}
             />

@@ -2,6 +2,7 @@ import { useSelector } from "react-redux";
 
 import ListGroup from "@/components/ListGroup";
 import SwitchRow from "@/components/SwitchRow";
+import { SEASON_MODE_OPTIONS } from "@/components/seasons/seasonModeOptions";
 import { useGuardedDispatch } from "@/hooks/useGuardedDispatch";
 import { selectSettings, updateSettings } from "@/state/reducers/settingsReducer";
 
@@ -10,11 +11,6 @@ import ChoiceRow from "./ChoiceRow";
 const CLOCK_OPTIONS = [
     { value: false, label: "12-hour" },
     { value: true, label: "24-hour" }
-];
-
-const SEASON_OPTIONS = [
-    { value: "astronomical", label: "Astronomical" },
-    { value: "meteorological", label: "Meteorological" }
 ];
 
 const DisplaySection = () => {
@@ -34,7 +30,7 @@ const DisplaySection = () => {
             <ChoiceRow
                 icon="leaf-outline"
                 label="Seasons"
-                options={SEASON_OPTIONS}
+                options={SEASON_MODE_OPTIONS}
                 value={settings.seasonMode}
                 onChange={(seasonMode) => saveSettings({ seasonMode })}
             />

@@ -1,0 +1,4 @@
+export const SEASON_MODE_OPTIONS = [
+    { value: "astronomical", label: "Astronomical" },
+    { value: "meteorological", label: "Meteorological" }
+];
