@@ -1,12 +1,12 @@
 import { useEffect, useRef } from "react";
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet } from "react-native";
 
 import Button from "@/components/Button";
+import ClockTimeRow from "@/components/ClockTimeRow";
 import Columns from "@/components/layout/Columns";
 import Screen from "@/components/layout/Screen";
 import { useLayout } from "@/hooks/useLayout";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { SPACING } from "@/theme/metrics";
 
 import AwakeningsCard from "./AwakeningsCard";
 import DurationCard from "./DurationCard";
@@ -29,7 +29,7 @@ const NightForm = ({ storedNight, initialDraft }) => {
         submitSave,
         submitDelete
     } = useNightForm(storedNight, initialDraft);
-    const { isLargeText, isWide } = useLayout();
+    const { isWide } = useLayout();
     const animated = !useReducedMotion();
     const scrollRef = useRef(null);
 
@@ -42,7 +42,7 @@ const NightForm = ({ storedNight, initialDraft }) => {
         return () => subscription.remove();
     }, [animated]);
 
-    const revealError = () => {
+    const showError = () => {
         Keyboard.dismiss();
         scrollRef.current.scrollTo({ y: 0, animated });
         AccessibilityInfo.announceForAccessibility(error);
@@ -62,12 +62,12 @@ const NightForm = ({ storedNight, initialDraft }) => {
                 <Button
                     label="Save night"
                     tone="sleep"
-                    onPress={error ? revealError : submitSave}
+                    onPress={error ? showError : submitSave}
                     style={isWide && styles.wideSave}
                 />
             }
         >
-            <View style={[styles.times, !isLargeText && styles.row]}>
+            <ClockTimeRow>
                 {Object.keys(TIME_FIELDS).map((field) => (
                     <TimeCard
                         key={field}
@@ -75,10 +75,9 @@ const NightForm = ({ storedNight, initialDraft }) => {
                         isoDateTime={night[field]}
                         onChange={(clockTime) => updateDraft({ [field]: clockTime })}
                         onNow={canSetTimeToNow(field) ? () => setTimeToNow(field) : null}
-                        style={!isLargeText && styles.fill}
                     />
                 ))}
-            </View>
+            </ClockTimeRow>
             <DurationCard night={night} error={error} onChange={updateDraft} />
             <OtherEntriesNotice date={draft.date} id={storedNight?.id} />
             <Columns
@@ -116,9 +115,6 @@ const NightForm = ({ storedNight, initialDraft }) => {
 };
 
 const styles = StyleSheet.create({
-    times: { gap: SPACING.md },
-    row: { flexDirection: "row" },
-    fill: { flex: 1 },
     delete: { alignSelf: "center" },
     wideSave: { alignSelf: "center", width: "50%" }
 });

@@ -58,7 +58,7 @@ describe("setup", () => {
         await renderSetup({ nights: createDailyNights(TODAY, ["08:10", "08:22"]) });
 
         expect(
-            screen.getByRole("button", { name: "You wake at 08:15" })
+            screen.getByRole("button", { name: "You wake at, 08:15, From your log" })
         ).toBeOnTheScreen();
     });
 
@@ -89,7 +89,7 @@ describe("setup", () => {
     test("refuses equal times", async () => {
         await renderSetup();
 
-        await pressButton("Target 06:00");
+        await pressButton("Target, 06:00");
         await confirmTime("07:00");
 
         expect(screen.getByRole("alert")).toHaveTextContent(
@@ -122,13 +122,13 @@ describe("setup", () => {
 
     test("shows a message and keeps the input when the write fails", async () => {
         const { rejectWrites } = await renderSetup();
-        await pressButton("Target 06:00");
+        await pressButton("Target, 06:00");
         await confirmTime("08:30");
         rejectWrites();
 
         await pressButton("Start plan");
 
         expect(screen.getByText(/Your plan could not be saved/)).toBeOnTheScreen();
-        expect(screen.getByRole("button", { name: "Target 08:30" })).toBeOnTheScreen();
+        expect(screen.getByRole("button", { name: "Target, 08:30" })).toBeOnTheScreen();
     });
 });

@@ -1,14 +1,15 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 
+import ClockTimeCard from "@/components/ClockTimeCard";
+import ClockTimeRow from "@/components/ClockTimeRow";
 import ListGroup from "@/components/ListGroup";
 import ListRow from "@/components/ListRow";
 import PickerDialog from "@/components/PickerDialog";
 import Text from "@/components/Text";
 import { DAYS_PER_STEP_RANGE, STEP_RANGE_MIN } from "@/domain/schemas/planSchema";
 import { MAX_DATE } from "@/domain/time/supportedDates";
-import { useLayout } from "@/hooks/useLayout";
 import { selectDeviceDate } from "@/state/reducers/clockReducer";
 import { selectRecentWakeTime } from "@/state/selectors/rhythmSelectors";
 import { SPACING } from "@/theme/metrics";
@@ -16,38 +17,31 @@ import { formatDate } from "@/utils/formatDate";
 import { formatDuration } from "@/utils/formatDuration";
 
 import RangeRow from "./RangeRow";
-import WakeTimeField from "./WakeTimeField";
 
 const STEP_INCREMENT_MIN = 5;
 
 const PlanForm = ({ fields, errorMessage, onChange }) => {
-    const { isLargeText } = useLayout();
     const today = useSelector(selectDeviceDate);
     const recentWakeTime = useSelector(selectRecentWakeTime);
     const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
 
     return (
         <>
-            <View style={[styles.times, !isLargeText && styles.row]}>
-                <WakeTimeField
+            <ClockTimeRow>
+                <ClockTimeCard
                     label="You wake at"
                     icon="alarm"
                     value={fields.currentWake}
-                    note={
-                        fields.currentWake === recentWakeTime
-                            ? "From your log"
-                            : "Tap to change"
-                    }
+                    note={fields.currentWake === recentWakeTime ? "From your log" : null}
                     onChange={(currentWake) => onChange({ currentWake })}
                 />
-                <WakeTimeField
+                <ClockTimeCard
                     label="Target"
                     icon="flag"
                     value={fields.targetWake}
-                    note="Tap to change"
                     onChange={(targetWake) => onChange({ targetWake })}
                 />
-            </View>
+            </ClockTimeRow>
             {errorMessage && (
                 <Text role="alert" variant="caption" color="danger" style={styles.error}>
                     {errorMessage}
@@ -94,8 +88,6 @@ const PlanForm = ({ fields, errorMessage, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-    times: { gap: SPACING.md },
-    row: { flexDirection: "row" },
     error: { paddingHorizontal: SPACING.xs }
 });
 
