@@ -6,13 +6,14 @@ export const getCirclePoint = ({ center, radius }, turn) => ({
     y: center - radius * Math.cos(2 * Math.PI * turn)
 });
 
-/** Returns SVG path data for an arc of less than half a turn, in either direction. */
+/** Returns SVG path data for an arc of less than a turn, in either direction. */
 export const createArcPath = (circle, startTurn, endTurn) => {
     const start = getCirclePoint(circle, startTurn);
     const end = getCirclePoint(circle, endTurn);
+    const largeArcFlag = Math.abs(endTurn - startTurn) > 0.5 ? 1 : 0;
     const sweepFlag = endTurn > startTurn ? 1 : 0;
 
-    return `M${start.x} ${start.y}A${circle.radius} ${circle.radius} 0 0 ${sweepFlag} ${end.x} ${end.y}`;
+    return `M${start.x} ${start.y}A${circle.radius} ${circle.radius} 0 ${largeArcFlag} ${sweepFlag} ${end.x} ${end.y}`;
 };
 
 /** Returns SVG path data for one line per turn, from the circle inward by length. */

@@ -4,30 +4,25 @@ import Svg, { G, Path } from "react-native-svg";
 import Text from "@/components/Text";
 import { useLayout } from "@/hooks/useLayout";
 import { useTheme } from "@/hooks/useTheme";
+import { createArcPath } from "@/utils/circleGeometry";
 
 import { MISSING_VALUE_TEXT } from "./formatAverages";
 
 const MAX_SCORE = 100;
 const STROKE_WIDTH = 9;
-const SWEEP_RAD = 1.5 * Math.PI;
-
-/** Returns the first fraction of an arc that is open at the bottom of a square of size. */
-const createArcPath = (size, fraction) => {
-    const radius = (size - STROKE_WIDTH) / 2;
-    const sweepRad = fraction * SWEEP_RAD;
-    const formatPoint = (angleRad) =>
-        `${size / 2 + radius * Math.sin(angleRad)} ${size / 2 - radius * Math.cos(angleRad)}`;
-    const start = formatPoint(-SWEEP_RAD / 2);
-    const end = formatPoint(sweepRad - SWEEP_RAD / 2);
-
-    return `M${start}A${radius} ${radius} 0 ${Number(sweepRad > Math.PI)} 1 ${end}`;
-};
+// The arc is open at the bottom.
+const START_TURN = -3 / 8;
+const SWEEP_TURNS = 3 / 4;
 
 /** score is from 0 to 100, or null. */
 const RegularityGauge = ({ score }) => {
     const theme = useTheme();
     const { isNarrow } = useLayout();
     const size = isNarrow ? 84 : 100;
+    const circle = { center: size / 2, radius: (size - STROKE_WIDTH) / 2 };
+
+    const createScorePath = (value) =>
+        createArcPath(circle, START_TURN, START_TURN + (SWEEP_TURNS * value) / MAX_SCORE);
 
     return (
         <View
@@ -43,12 +38,9 @@ const RegularityGauge = ({ score }) => {
             <View style={[styles.dial, { width: size, height: size }]}>
                 <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
                     <G fill="none" strokeWidth={STROKE_WIDTH} strokeLinecap="round">
-                        <Path d={createArcPath(size, 1)} stroke={theme.border} />
+                        <Path d={createScorePath(MAX_SCORE)} stroke={theme.border} />
                         {score > 0 && (
-                            <Path
-                                d={createArcPath(size, score / MAX_SCORE)}
-                                stroke={theme.sleep}
-                            />
+                            <Path d={createScorePath(score)} stroke={theme.sleep} />
                         )}
                     </G>
                 </Svg>
