@@ -10,9 +10,9 @@ export const getDateLimits = (today) => ({
 
 /** Returns the draft of a new night from route params; an invalid param is ignored. */
 export const parseDraftParams = (params, today) => {
-    const { minimumDate, maximumDate } = getDateLimits(today);
+    const { maximumDate } = getDateLimits(today);
     const date = dateSchema
-        .refine((value) => value >= minimumDate && value <= maximumDate)
+        .refine((value) => value <= maximumDate)
         .catch(today)
         .parse(params.date);
     const timeSchema = clockTimeSchema.catch(null);

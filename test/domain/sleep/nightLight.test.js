@@ -77,7 +77,7 @@ describe("calculateWakeAfterSunriseMin", () => {
     });
 
     test("uses the night's date when wakeTime records another", () => {
-        const night = { date: "2027-06-21", wakeTime: "2027-04-04T07:00:41+02:00" };
+        const night = { date: "2027-06-21", wakeTime: "2027-06-22T07:00:41+02:00" };
 
         expect(calculateWakeAfterSunriseMin(night, BERLIN)).toBe(137);
     });

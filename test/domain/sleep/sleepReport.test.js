@@ -1,6 +1,7 @@
 import { calculateAxisPhases } from "@/domain/sleep/nightLight";
 import { calculateSleepReport } from "@/domain/sleep/sleepReport";
 import { calculateTimelinePhases } from "@/domain/sleep/sleepTimeline";
+import { addDays } from "@/domain/time/calendarDate";
 
 import { createNight, createSampleNights } from "../../../dev/sampleData";
 import { BERLIN, LONGYEARBYEN, NEW_YORK, TROMSO } from "../../../dev/samplePlaces";
@@ -85,7 +86,7 @@ describe("waking against sunrise", () => {
     test("uses each night's date when wakeTime records another", () => {
         const nights = createDailyNights("2027-06-22", THREE_WAKE_TIMES).map((night) => ({
             ...night,
-            wakeTime: "2027-04-04T07:00:00+02:00"
+            wakeTime: `${addDays(night.date, 1)}T07:00:00+02:00`
         }));
 
         const { sunrise } = calculateReport(nights, { today: "2027-06-22" });

@@ -20,9 +20,9 @@ describe.each([
     ],
     [
         "times on another date",
-        { bedtime: "2027-04-03T23:00:00+02:00", wakeTime: "2027-04-04T07:15:00+02:00" }
+        { bedtime: "2027-04-14T23:00:00+02:00", wakeTime: "2027-04-15T07:15:00+02:00" }
     ]
-])("a night with %s", (_, fields) => {
+])("a night with %s", (_description, fields) => {
     const night = { ...createNight({ date: "2027-04-14" }), ...fields };
 
     test.each([
