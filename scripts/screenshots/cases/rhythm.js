@@ -42,6 +42,16 @@ export default [
     createCase("locked", {}, { scenario: "sample", url: "/plan?view=rhythm" }),
     createCase("setup", { plans: [] }),
     createCase(
+        "setup-steps",
+        { plans: [] },
+        {
+            prepare: (page) =>
+                page
+                    .getByText("Days per step")
+                    .evaluate((title) => title.scrollIntoView({ block: "center" }))
+        }
+    ),
+    createCase(
         "setup-equal-times",
         { plans: [], nights: [] },
         {

@@ -67,6 +67,17 @@ export default [
     createLogCase("far-north", [], {
         data: { places: [TROMSO], nights: UNTIL_YESTERDAY }
     }),
+    createLogCase("long-name", [], {
+        data: {
+            places: [
+                {
+                    ...BERLIN,
+                    name: "Sankt Johann im Pongau an der Salzach, Salzburger Land, Nord"
+                }
+            ],
+            nights: UNTIL_YESTERDAY
+        }
+    }),
     createLogCase("swipe", UNTIL_YESTERDAY, { prepare: dragFirstRow }),
     createLogCase("undo", UNTIL_YESTERDAY, {
         prepare: async (page) => {
@@ -78,6 +89,10 @@ export default [
 
     createEditorCase("stored", `id=${UNTIL_YESTERDAY[0].id}`, {
         now: "2027-04-14T23:00:00+02:00"
+    }),
+    createEditorCase("details", `id=${UNTIL_YESTERDAY[3].id}`, {
+        prepare: (page) =>
+            page.getByRole("button", { name: "Delete night" }).scrollIntoViewIfNeeded()
     }),
     createEditorCase("new", `date=${TODAY}`),
     createEditorCase("adjust", "bedtime=23:30&wakeTime=07:00"),

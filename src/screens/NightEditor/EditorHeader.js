@@ -13,6 +13,9 @@ import { formatLogDate } from "@/utils/formatNight";
 
 import { getDateLimits } from "./draftParams";
 
+// The header does not scroll, so a larger title would take room from the form.
+const MAX_TITLE_FONT_SCALE = 1.3;
+
 const EditorHeader = ({ date, onDateChange }) => {
     const goBack = useGoBack();
     const today = useSelector(selectDeviceDate);
@@ -27,7 +30,13 @@ const EditorHeader = ({ date, onDateChange }) => {
                 onPress={goBack}
                 style={styles.cancel}
             />
-            <Text role="heading" variant="heading" align="center" style={styles.title}>
+            <Text
+                role="heading"
+                variant="heading"
+                align="center"
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                style={styles.title}
+            >
                 {`Night to ${formatLogDate(date, "EEE d MMMM", today)}`}
             </Text>
             <IconButton
@@ -54,7 +63,7 @@ const EditorHeader = ({ date, onDateChange }) => {
 const styles = StyleSheet.create({
     header: { flexDirection: "row", alignItems: "center" },
     cancel: { paddingHorizontal: SPACING.xs },
-    title: { flex: 1 },
+    title: { flex: 1, marginLeft: SPACING.xs },
     dateButton: { marginLeft: SPACING.md, marginRight: -SPACING.xs }
 });
 

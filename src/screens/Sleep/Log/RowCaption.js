@@ -1,14 +1,24 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Icon from "@/components/Icon";
 import Text from "@/components/Text";
+import { DEFAULT_MAX_FONT_SCALE, TYPOGRAPHY } from "@/theme/typography";
 
 const RowCaption = ({ icon, text }) => {
+    const fontScale = Math.min(useWindowDimensions().fontScale, DEFAULT_MAX_FONT_SCALE);
+
     if (!text) return null;
 
     return (
         <View style={styles.row}>
-            <Icon name={icon} size={13} color="textSecondary" style={styles.icon} />
+            <View
+                style={[
+                    styles.icon,
+                    { height: TYPOGRAPHY.caption.lineHeight * fontScale }
+                ]}
+            >
+                <Icon name={icon} size={13} color="textSecondary" />
+            </View>
             <Text
                 variant="caption"
                 color="textSecondary"
@@ -23,7 +33,7 @@ const RowCaption = ({ icon, text }) => {
 
 const styles = StyleSheet.create({
     row: { flexDirection: "row", gap: 6 },
-    icon: { marginTop: 2 },
+    icon: { justifyContent: "center" },
     text: { flex: 1 }
 });
 

@@ -3,19 +3,23 @@ import { StyleSheet } from "react-native";
 import Card from "@/components/Card";
 import LabeledFigure from "@/components/LabeledFigure";
 import { MAX_QUALITY } from "@/domain/schemas/nightSchema";
+import { useLayout } from "@/hooks/useLayout";
 import { formatDecimal } from "@/utils/formatNumber";
 
 const QualityCard = ({ report: { averageQuality, averageAwakenings } }) => {
+    const { isLargeText } = useLayout();
+    const figureStyle = !isLargeText && styles.figure;
+
     if (averageQuality === null && averageAwakenings === null) return null;
 
     return (
-        <Card style={styles.card}>
+        <Card style={!isLargeText && styles.row}>
             {averageQuality !== null && (
                 <LabeledFigure
                     label="Average quality"
                     value={formatDecimal(averageQuality, 1)}
                     note={`out of ${MAX_QUALITY}`}
-                    style={styles.figure}
+                    style={figureStyle}
                 />
             )}
             {averageAwakenings !== null && (
@@ -23,7 +27,7 @@ const QualityCard = ({ report: { averageQuality, averageAwakenings } }) => {
                     label="Times awake"
                     value={formatDecimal(averageAwakenings, 1)}
                     note="a night"
-                    style={styles.figure}
+                    style={figureStyle}
                 />
             )}
         </Card>
@@ -31,7 +35,7 @@ const QualityCard = ({ report: { averageQuality, averageAwakenings } }) => {
 };
 
 const styles = StyleSheet.create({
-    card: { flexDirection: "row" },
+    row: { flexDirection: "row" },
     figure: { flex: 1 }
 });
 
