@@ -1,4 +1,4 @@
-import { createNight } from "../../dev/sampleData";
+import { createNight, createSampleNights } from "../../dev/sampleData";
 import { BERLIN } from "../../dev/samplePlaces";
 import {
     clickButton,
@@ -70,4 +70,23 @@ test("changes both times by dragging the ends of the bar", async () => {
     expect(await findVisibleText(page, /^22:\d\d – /)).toMatch(
         /^22:[345][05] – 0[89]:\d[05]$/
     );
+});
+
+test("picks a night from 90 days by holding and sliding, and opens it", async () => {
+    const page = await openApp({
+        url: "/sleep?view=stats",
+        scenario: "plus",
+        data: { nights: createSampleNights({ lastDate: "2027-04-14", nightCount: 90 }) }
+    });
+    await page.getByRole("radio", { name: "90 days" }).click();
+    const { x, y } = await getCenter(page.getByRole("img", { name: /^Sleep timeline/ }));
+
+    // Rows are 4 points high: the center starts row 45, and 10 points down is inside row 47.
+    await page.mouse.down();
+    await findVisibleText(page, /^(Mon 1 Mar|Sun 28 Feb)$/);
+    await page.mouse.move(x, y + 10, { steps: 5 });
+    await page.mouse.up();
+    await clickButton(page, "Edit night");
+
+    expect(await findVisibleText(page, /^Night to/)).toBe("Night to Fri 26 February");
 });

@@ -26,6 +26,11 @@ const DRIFTING_NIGHTS = [
     ...createNights({ lastDate: "2027-04-07", nightCount: 7 })
 ];
 
+const LONG_NAME_PLACE = {
+    ...BERLIN,
+    name: "Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch 2"
+};
+
 const scrollTo = (page, text) =>
     page.getByText(text).evaluate((element) => element.parentElement.scrollIntoView());
 
@@ -43,6 +48,10 @@ const createPeriodCase = (name, dayCount, data, options) =>
         prepare: async (page) => {
             await page.getByRole("radio", { name: `${dayCount} days` }).click();
             await scrollTo(page, /^Your nights/);
+            if (dayCount > 7)
+                await page
+                    .getByRole("img", { name: /^Sleep timeline/ })
+                    .click({ position: { x: 50, y: 40 } });
         },
         ...options
     });
@@ -65,6 +74,7 @@ export default [
         nights: IRREGULAR_NIGHTS,
         places: [BERLIN, NEW_YORK]
     }),
+    createPeriodCase("long-name", 30, { places: [LONG_NAME_PLACE] }),
     createPeriodCase("no-place", 30, { places: [] }),
     createPeriodCase("arctic-quarter", 90, { places: [TROMSO] })
 ];

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -8,12 +7,9 @@ import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { applyOpacity } from "@/theme/colors";
 import { TOUCH_TARGET_SIZE } from "@/theme/metrics";
 import { formatDate } from "@/utils/formatDate";
-import { formatNightTimes } from "@/utils/formatNight";
 
 import { getSpanInsets } from "./spanInsets";
-
-const describeEntry = (night, hour24) =>
-    night ? (formatNightTimes(night, hour24) ?? "no times") : "not logged";
+import { describeEntry, openEntry } from "./timelineEntry";
 
 /**
  * The touch targets over one row of a timeline. The row opens its main entry, or a new night
@@ -30,12 +26,7 @@ const EntryTargets = ({ row: { date, sleepDay }, axis }) => {
             key={night?.id}
             role="button"
             aria-label={`${dateText}, ${describeEntry(night, hour24)}`}
-            onPress={() =>
-                router.navigate({
-                    pathname: "/night",
-                    params: night ? { id: night.id } : { date }
-                })
-            }
+            onPress={() => openEntry(night, date)}
             style={({ pressed }) => [
                 StyleSheet.absoluteFill,
                 style,

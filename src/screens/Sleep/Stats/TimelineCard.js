@@ -6,18 +6,17 @@ import Card from "@/components/Card";
 import Text from "@/components/Text";
 import { selectSelectedPlace } from "@/state/reducers/placesReducer";
 
-import TimelineBars from "./TimelineBars";
+import TimelineList from "./TimelineList";
 import TimelineMap from "./TimelineMap";
 
 // Above this count, rows of a touch target's height no longer fit on one screen.
 const MAX_BAR_COUNT = 7;
 
-const describeLight = (rows, isMap) => {
+const describeLight = (rows) => {
     const names = new Set(rows.filter((row) => row.place).map((row) => row.place.name));
     const sentences = [];
 
     if (names.size > 0) sentences.push(`Daylight in ${[...names].join(" and ")}.`);
-    if (names.size > 0 && isMap) sentences.push("Sleep turns dark where the sun was up.");
     if (rows.some((row) => !row.place)) {
         sentences.push("Plain rows are nights in a time zone without a saved place.");
     }
@@ -27,16 +26,24 @@ const describeLight = (rows, isMap) => {
 const TimelineCard = ({ timeline }) => {
     const selectedPlace = useSelector(selectSelectedPlace);
     const isMap = timeline.rows.length > MAX_BAR_COUNT;
-    const Timeline = isMap ? TimelineMap : TimelineBars;
+    const Timeline = isMap ? TimelineMap : TimelineList;
+    const caption = [
+        isMap && "Tap a night, or hold and slide.",
+        selectedPlace && describeLight(timeline.rows)
+    ]
+        .filter(Boolean)
+        .join(" ");
 
     return (
         <Card title={selectedPlace ? "Your nights against the daylight" : "Your nights"}>
-            <Timeline timeline={timeline} />
-            {selectedPlace ? (
+            {/* The key resets the selected row with the period. */}
+            <Timeline key={timeline.rows.length} timeline={timeline} />
+            {caption !== "" && (
                 <Text variant="caption" color="textSecondary">
-                    {describeLight(timeline.rows, isMap)}
+                    {caption}
                 </Text>
-            ) : (
+            )}
+            {!selectedPlace && (
                 <Button
                     label="Add a place for daylight"
                     icon="sunny-outline"

@@ -6,8 +6,6 @@ import { LIGHT_PHASES } from "@/domain/sun/lightPhases";
 // Adjacent phases overlap, since antialiasing would leave a seam between exact edges.
 const OVERLAP_WIDTH = 0.5;
 
-const SLEEP_HEIGHT_RATIO = 0.5;
-
 // Android and iOS do not reliably draw the round caps of a line without length.
 const MIN_LINE_LENGTH = 0.1;
 
@@ -18,12 +16,13 @@ export const createPhasePaths = (timeline, width, rowHeight) => {
         LIGHT_PHASES.map(({ name }) => [name, []])
     );
 
+    const formatX = (axisMinute, offsetX) =>
+        (width * getAxisFraction(axis, axisMinute) + offsetX).toFixed(1);
+
     calculateTimelinePhases(timeline).forEach((phases, rowIndex) => {
         for (const { phase, startMin, endMin } of phases) {
-            const left = (width * getAxisFraction(axis, startMin)).toFixed(1);
-            const right = (width * getAxisFraction(axis, endMin) + OVERLAP_WIDTH).toFixed(
-                1
-            );
+            const left = formatX(startMin, 0);
+            const right = formatX(endMin, OVERLAP_WIDTH);
 
             commandsByPhase[phase].push(
                 `M${left} ${rowIndex * rowHeight}H${right}v${rowHeight}H${left}z`
@@ -39,11 +38,10 @@ export const createPhasePaths = (timeline, width, rowHeight) => {
 };
 
 /**
- * Returns { strokeWidth, pathOnLight, pathOnTrack }: the center lines of the sleeps in rows
+ * Returns { pathOnLight, pathOnTrack }: the center lines of the sleeps in rows
  * with and without a place. Their round caps end on the bedtime and the wake time.
  */
-export const createSleepLines = ({ axis, rows }, width, rowHeight) => {
-    const strokeWidth = rowHeight * SLEEP_HEIGHT_RATIO;
+export const createSleepLines = ({ axis, rows }, width, rowHeight, strokeWidth) => {
     const commandsOnLight = [];
     const commandsOnTrack = [];
 
@@ -60,7 +58,6 @@ export const createSleepLines = ({ axis, rows }, width, rowHeight) => {
         }
     });
     return {
-        strokeWidth,
         pathOnLight: commandsOnLight.join(""),
         pathOnTrack: commandsOnTrack.join("")
     };
