@@ -5,7 +5,7 @@ import * as fc from "fast-check";
 import { LIGHT_PHASES } from "@/domain/sun/lightPhases";
 import { fromEpochDay, toEpochDay } from "@/domain/time/calendarDate";
 
-export const THRESHOLDS_DEG = LIGHT_PHASES.slice(1).map((phase) => phase.minAltitudeDeg);
+const THRESHOLDS_DEG = LIGHT_PHASES.slice(1).map((phase) => phase.minAltitudeDeg);
 
 /** Returns repeatable { place, date } samples up to 80° latitude, from 2000 to 2050. */
 export const createSunSamples = (sampleCount, seed) => {

@@ -4,7 +4,7 @@ import { getRecordedMinuteOfDay } from "../time/isoDateTime";
 import { calculateClockStatistics } from "./clockStatistics";
 import { groupSleepDays } from "./sleepDays";
 
-export const MIN_STATISTICS_NIGHT_COUNT = 3;
+const MIN_STATISTICS_NIGHT_COUNT = 3;
 
 // The wake-time deviation at which the regularity score reaches 0.
 const ZERO_REGULARITY_DEVIATION_MIN = 120;

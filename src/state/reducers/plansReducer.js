@@ -35,7 +35,7 @@ const plansSlice = createSlice({
 const { planSaved } = plansSlice.actions;
 
 /** Returns every plan, oldest first. */
-export const selectPlans = (state) => state.plans;
+const selectPlans = (state) => state.plans;
 
 /** Returns the active or paused plan, else the latest plan if it is completed, else null. */
 export const selectCurrentPlan = (state) => {
