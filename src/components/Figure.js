@@ -2,6 +2,7 @@ import { Text as NativeText } from "react-native";
 
 import { useTheme } from "@/hooks/useTheme";
 import { FONTS, TYPOGRAPHY } from "@/theme/typography";
+import { attachUnits } from "@/utils/attachUnits";
 
 import Text from "./Text";
 
@@ -21,15 +22,17 @@ const Figure = ({ children, variant = "value", color = "text", ...textProps }) =
 
     return (
         <Text variant={variant} color={color} {...textProps}>
-            {children.split(UNIT_PATTERN).map((part, index) =>
-                index % 2 === 0 ? (
-                    part
-                ) : (
-                    <NativeText key={index} style={unitStyle}>
-                        {part}
-                    </NativeText>
-                )
-            )}
+            {attachUnits(children)
+                .split(UNIT_PATTERN)
+                .map((part, index) =>
+                    index % 2 === 0 ? (
+                        part
+                    ) : (
+                        <NativeText key={index} style={unitStyle}>
+                            {part}
+                        </NativeText>
+                    )
+                )}
         </Text>
     );
 };

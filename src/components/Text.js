@@ -2,9 +2,17 @@ import { Text as NativeText, StyleSheet } from "react-native";
 
 import { useTheme } from "@/hooks/useTheme";
 import { DEFAULT_MAX_FONT_SCALE, MAX_FONT_SCALES, TYPOGRAPHY } from "@/theme/typography";
+import { attachUnits } from "@/utils/attachUnits";
 
 /** variant is a key of TYPOGRAPHY; color is a palette key or a literal color. */
-const Text = ({ variant = "body", color = "text", align, style, ...textProps }) => {
+const Text = ({
+    variant = "body",
+    color = "text",
+    align,
+    style,
+    children,
+    ...textProps
+}) => {
     const theme = useTheme();
 
     return (
@@ -17,7 +25,9 @@ const Text = ({ variant = "body", color = "text", align, style, ...textProps }) 
                 style
             ]}
             {...textProps}
-        />
+        >
+            {typeof children === "string" ? attachUnits(children) : children}
+        </NativeText>
     );
 };
 

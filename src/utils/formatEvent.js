@@ -25,7 +25,7 @@ const DAY_LABELS_BY_SEASON = {
 export const formatSeasonProgress = (season) => `${Math.round(season.progress * 100)}%`;
 
 /** Returns "+60 min" or "−30 min". */
-export const formatClockShift = (shiftMin) => `${formatSignedInteger(shiftMin)}\u00A0min`;
+export const formatClockShift = (shiftMin) => `${formatSignedInteger(shiftMin)} min`;
 
 export const formatClockDirection = (shiftMin) =>
     shiftMin > 0 ? "Clocks go forward" : "Clocks go back";

@@ -5,19 +5,15 @@ import { formatDate } from "./formatDate";
 import { formatDuration } from "./formatDuration";
 import { formatClockTime } from "./formatTime";
 
-// A no-break space keeps "AM" or "PM" with its time when a narrow card wraps.
-const formatUnbrokenTime = (clockTime, hour24) =>
-    formatClockTime(clockTime, hour24).replace(" ", "\u00A0");
-
 /** Returns "23:30 – 07:00", "In bed at 23:30", "Woke at 07:00", or null without times. */
 export const formatNightTimes = (night, hour24) => {
     const { bedtime, wakeTime } = getNightClockTimes(night);
 
     if (bedtime && wakeTime) {
-        return `${formatUnbrokenTime(bedtime, hour24)} – ${formatUnbrokenTime(wakeTime, hour24)}`;
+        return `${formatClockTime(bedtime, hour24)} – ${formatClockTime(wakeTime, hour24)}`;
     }
-    if (bedtime) return `In bed at ${formatUnbrokenTime(bedtime, hour24)}`;
-    return wakeTime && `Woke at ${formatUnbrokenTime(wakeTime, hour24)}`;
+    if (bedtime) return `In bed at ${formatClockTime(bedtime, hour24)}`;
+    return wakeTime && `Woke at ${formatClockTime(wakeTime, hour24)}`;
 };
 
 /** Formats date with a date-fns pattern, and appends its year unless it is today's. */

@@ -40,7 +40,7 @@ test("logs a night that is still there after a reload", async () => {
     await findVisibleText(page, "23:30 – 07:00");
     await page.reload();
 
-    expect(await findVisibleText(page, /^7 h/)).toBe("7 h 30 min");
+    expect(await findVisibleText(page, /^7\sh/)).toBe("7 h 30 min");
 });
 
 test("deletes a night with a swipe and restores it with Undo", async () => {

@@ -27,9 +27,12 @@ export const openApp = async (options) => {
     return preview.page;
 };
 
-/** Waits for text to be visible, and returns the text of the first element that shows it. */
-export const findVisibleText = (page, text) =>
-    page.getByText(text).filter({ visible: true }).first().textContent();
+/** Waits for text to be visible, and returns its element's text with ordinary spaces. */
+export const findVisibleText = async (page, text) => {
+    const element = page.getByText(text).filter({ visible: true }).first();
+
+    return (await element.textContent()).replace(/\u00A0/g, " ");
+};
 
 export const clickControl = (page, role, name) =>
     page.getByRole(role, { name, exact: typeof name === "string" }).click();
