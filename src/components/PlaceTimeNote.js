@@ -1,6 +1,6 @@
 import { useSelector } from "react-redux";
 
-import { getOffsetMin } from "@/domain/time/timeZone";
+import { hasSameOffset } from "@/domain/time/timeZone";
 import { selectCurrentTime, selectDeviceTimeZone } from "@/state/reducers/clockReducer";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { formatTime } from "@/utils/formatTime";
@@ -13,8 +13,7 @@ const PlaceTimeNote = ({ place, ...textProps }) => {
     const deviceTimeZone = useSelector(selectDeviceTimeZone);
     const hour24 = useSelector(selectHour24);
 
-    if (getOffsetMin(place.timeZone, now) === getOffsetMin(deviceTimeZone, now))
-        return null;
+    if (hasSameOffset(place.timeZone, deviceTimeZone, now)) return null;
 
     return (
         <Text variant="caption" color="textSecondary" {...textProps}>

@@ -6,15 +6,16 @@ import { formatDuration } from "./formatDuration";
 import { formatClockTime } from "./formatTime";
 
 /** Returns "23:30 – 07:00", "In bed at 23:30", "Woke at 07:00", or null without times. */
-export const formatNightTimes = (night, hour24) => {
-    const { bedtime, wakeTime } = getNightClockTimes(night);
-
+export const formatSleepClockTimes = ({ bedtime, wakeTime }, hour24) => {
     if (bedtime && wakeTime) {
         return `${formatClockTime(bedtime, hour24)} – ${formatClockTime(wakeTime, hour24)}`;
     }
     if (bedtime) return `In bed at ${formatClockTime(bedtime, hour24)}`;
     return wakeTime && `Woke at ${formatClockTime(wakeTime, hour24)}`;
 };
+
+export const formatNightTimes = (night, hour24) =>
+    formatSleepClockTimes(getNightClockTimes(night), hour24);
 
 /** Formats date with a date-fns pattern, and appends its year unless it is today's. */
 export const formatLogDate = (date, pattern, today) =>

@@ -1,6 +1,6 @@
 // Android can deliver a notification late, so the text gives a time and never a countdown.
 import { calculateTargetWake } from "@/domain/rhythm/planSchedule";
-import { getOffsetMin } from "@/domain/time/timeZone";
+import { hasSameOffset } from "@/domain/time/timeZone";
 
 import { formatDate, formatDayCountdown } from "./formatDate";
 import { formatEventName } from "./formatEvent";
@@ -34,9 +34,7 @@ export const formatDailyNotification = (
 
     const { title, body } = SUN_EVENT_TEXTS[kind];
     const time = formatTime(eventTime, place.timeZone, hour24);
-    const isDeviceOffset =
-        getOffsetMin(place.timeZone, eventTime) ===
-        getOffsetMin(deviceTimeZone, eventTime);
+    const isDeviceOffset = hasSameOffset(place.timeZone, deviceTimeZone, eventTime);
 
     return {
         title: isDeviceOffset ? `${title} at ${time}` : `${title} at ${time} local time`,

@@ -4,6 +4,7 @@ import { useDerivedValue } from "react-native-reanimated";
 import { useSelector } from "react-redux";
 
 import { calculateSunDay } from "@/domain/sun/sunDay";
+import { toProgress } from "@/domain/sun/sunTimeline";
 import { getLocalDate } from "@/domain/time/localTime";
 import { useElementSize } from "@/hooks/useElementSize";
 import { useSunPath } from "@/hooks/useSunPath";
@@ -59,7 +60,7 @@ const PlaceSkyCard = ({ place, name = place.name, isSelected, onPress, action })
     const hour24 = useSelector(selectHour24);
     const date = getLocalDate(now, place.timeZone);
     const { start, end, altitudes } = useSunPath(place, date);
-    const dayFraction = (now - start) / (end - start);
+    const dayFraction = toProgress({ start, end }, now);
     const progress = useDerivedValue(() => dayFraction, [dayFraction]);
     const daylight = useMemo(
         () => describeDaylight(place, date, hour24),

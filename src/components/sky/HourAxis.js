@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
+import { toProgress } from "@/domain/sun/sunTimeline";
 import { toClockTime } from "@/domain/time/clockTime";
 import { getDayBounds, resolveLocalTime } from "@/domain/time/localTime";
 import { HOUR_MIN } from "@/domain/time/units";
@@ -16,7 +17,7 @@ const LABEL_WIDTH = 60;
 /** Labels the hours of date across its parent, allowing for a clock change. */
 const HourAxis = ({ date, timeZone }) => {
     const hour24 = useSelector(selectHour24);
-    const { start, end } = getDayBounds(date, timeZone);
+    const dayBounds = getDayBounds(date, timeZone);
 
     return (
         <View aria-hidden style={styles.axis}>
@@ -26,7 +27,7 @@ const HourAxis = ({ date, timeZone }) => {
                     toClockTime(hour * HOUR_MIN),
                     timeZone
                 );
-                const left = `${(100 * (timestamp - start)) / (end - start)}%`;
+                const left = `${100 * toProgress(dayBounds, timestamp)}%`;
 
                 return (
                     <Text

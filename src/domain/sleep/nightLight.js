@@ -1,11 +1,12 @@
 import { calculatePhaseSegments } from "../sun/phaseSegments";
 import { calculateSunDay } from "../sun/sunDay";
-import { addDays } from "../time/calendarDate";
+import { addDays, toEpochDay } from "../time/calendarDate";
 import { toClockTime } from "../time/clockTime";
 import { getRecordedMinuteOfDay, getRecordedOffsetMin } from "../time/isoDateTime";
 import { resolveLocalTime, roundToMinute } from "../time/localTime";
 import { getOffsetMin } from "../time/timeZone";
 import { DAY_MIN, MINUTE_MS } from "../time/units";
+import { getWallMinute } from "../time/wallMinute";
 
 /**
  * Returns the place whose light matches the clock of night: selectedPlace, else the first
@@ -30,9 +31,6 @@ const toTimestamp = (axisMinute, date, timeZone) =>
         timeZone
     );
 
-const toAxisMinute = (timestamp, date, timeZone) =>
-    (timestamp - Date.parse(date)) / MINUTE_MS + getOffsetMin(timeZone, timestamp);
-
 /** Returns consecutive { phase, startMin, endMin } that fill the axis of a wake date. */
 export const calculateAxisPhases = (place, date, axis) => {
     const segments = calculatePhaseSegments(
@@ -40,11 +38,15 @@ export const calculateAxisPhases = (place, date, axis) => {
         toTimestamp(axis.startMin, date, place.timeZone),
         toTimestamp(axis.endMin, date, place.timeZone)
     );
+    const epochDay = toEpochDay(date);
     const phases = [];
     let startMin = axis.startMin;
 
     for (const { phase, end } of segments) {
-        const endMin = Math.min(toAxisMinute(end, date, place.timeZone), axis.endMin);
+        const endMin = Math.min(
+            getWallMinute(end, epochDay, place.timeZone),
+            axis.endMin
+        );
 
         // A phase that ends inside a repeated hour can have no length on the clock face.
         if (endMin <= startMin) continue;

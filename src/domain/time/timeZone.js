@@ -75,6 +75,9 @@ export const getOffsetMin = (timeZone, timestamp) => {
     return offsetMin;
 };
 
+export const hasSameOffset = (firstTimeZone, secondTimeZone, timestamp) =>
+    getOffsetMin(firstTimeZone, timestamp) === getOffsetMin(secondTimeZone, timestamp);
+
 /** Returns every { timestamp, shiftMin } in (start, end], in ascending order. */
 export const listClockChanges = (timeZone, start, end) => {
     const transitions = [];

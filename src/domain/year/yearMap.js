@@ -2,7 +2,7 @@ import { LIGHT_PHASES } from "../sun/lightPhases";
 import { createCycleCalculator, findCycleIndex } from "../sun/solarCycle";
 import { countDaysInYear, toEpochDay } from "../time/calendarDate";
 import { DAY_MIN, DAY_MS } from "../time/units";
-import { getWallMinute } from "./wallMinute";
+import { getWallMinute } from "../time/wallMinute";
 
 // Covers the largest UTC offset plus the equation of time on either side of the year.
 const MARGIN_DAYS = 1;

@@ -4,8 +4,8 @@ import { calculateSunYear } from "../sun/sunDay";
 import { countDaysBetween, fromEpochDay } from "../time/calendarDate";
 import { getLocalDate } from "../time/localTime";
 import { DAY_MIN } from "../time/units";
+import { getWallMinute } from "../time/wallMinute";
 import { countDaysInMonth, listMonths } from "./calendarMonth";
-import { getWallMinute } from "./wallMinute";
 
 /**
  * Returns { timestamp, epochDay, minute } for each of sunDays that has eventName. `minute`

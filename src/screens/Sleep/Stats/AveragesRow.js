@@ -6,17 +6,18 @@ import Text from "@/components/Text";
 import { calculateClockSpan } from "@/domain/sleep/nightAxis";
 import { selectHour24 } from "@/state/reducers/settingsReducer";
 import { SPACING } from "@/theme/metrics";
+import { formatSleepClockTimes } from "@/utils/formatNight";
 
 import { formatAverages } from "./formatAverages";
 
 /** Shows averages that include a wake time, as text and on a plain track. */
 const AveragesRow = ({ label, averages, axis }) => {
     const hour24 = useSelector(selectHour24);
-    const { duration, bedtime, wakeTime } = formatAverages(averages, hour24);
-    const span = calculateClockSpan({
+    const { duration } = formatAverages(averages, hour24);
+    const clockTimes = {
         bedtime: averages.averageBedtime,
         wakeTime: averages.averageWakeTime
-    });
+    };
 
     return (
         <View accessible style={styles.row}>
@@ -25,12 +26,10 @@ const AveragesRow = ({ label, averages, axis }) => {
                     {averages.averageDurationMin ? `${label} · ${duration}` : label}
                 </Text>
                 <Text variant="caption" color="textSecondary">
-                    {averages.averageBedtime
-                        ? `${bedtime} – ${wakeTime}`
-                        : `Woke at ${wakeTime}`}
+                    {formatSleepClockTimes(clockTimes, hour24)}
                 </Text>
             </View>
-            <NightBar spans={[span]} axis={axis} place={null} />
+            <NightBar spans={[calculateClockSpan(clockTimes)]} axis={axis} place={null} />
         </View>
     );
 };

@@ -1,5 +1,5 @@
-import { getOffsetMin } from "../time/timeZone";
-import { DAY_MIN, MINUTE_MS } from "../time/units";
+import { getOffsetMin } from "./timeZone";
+import { DAY_MIN, MINUTE_MS } from "./units";
 
 /**
  * Returns the clock reading of timestamp in timeZone as minutes from 00:00 on epochDay.
